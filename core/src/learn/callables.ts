@@ -1,0 +1,31 @@
+import { z } from 'zod/v3';
+import { idSchema, timeZoneSchema } from '../common/schemas';
+import { answersSchema } from './grading';
+import { learnerSchema } from './learner';
+import { lessonIdSchema, lessonSchema, levelSchema } from './lesson';
+
+export const startLessonCallable = {
+  name: 'startLesson',
+  input: z.object({ lessonId: lessonIdSchema, level: levelSchema, timeZone: timeZoneSchema }).strict(),
+  output: lessonSchema,
+};
+
+/** Strict, so that a request that carries a score is refused. */
+export const attemptSchema = z
+  .object({
+    clientId: idSchema,
+    lessonId: lessonIdSchema,
+    lessonVersion: idSchema,
+    level: levelSchema,
+    answers: answersSchema,
+    completedAt: z.number(),
+    timeZone: timeZoneSchema,
+  })
+  .strict();
+export type Attempt = z.infer<typeof attemptSchema>;
+
+export const submitAttemptCallable = {
+  name: 'submitAttempt',
+  input: attemptSchema,
+  output: learnerSchema,
+};

@@ -1,0 +1,120 @@
+rules_version = '2';
+
+// Anything that no rule allows is denied. Only functions, which bypass the rules, write the rest.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(uid) {
+      return isSignedIn() && request.auth.uid == uid;
+    }
+
+    function isListUpTo(value, maxSize) {
+      return value is list && value.size() <= maxSize;
+    }
+
+    function isTextUpTo(value, maxSize) {
+      return value is string && value.size() <= maxSize;
+    }
+
+    match /users/{uid} {
+      function hasValidPreferences(user) {
+        return user.theme in ['system', 'light', 'dark']
+          && user.textSize in ['default', 'large', 'larger', 'largest']
+          && isListUpTo(user.disabledNotificationKinds, 6)
+          && user.disabledNotificationKinds.hasOnly(['reminders', 'announcements', 'events', 'membership', 'chat', 'assignments'])
+          && isListUpTo(user.mutedGroupIds, 200)
+          && isListUpTo(user.blockedUserIds, 1000)
+          && (user.angelConsentProvider == null || isTextUpTo(user.angelConsentProvider, 200));
+      }
+
+      allow get: if isUser(uid);
+      allow update: if isUser(uid)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(
+          ['theme', 'textSize', 'disabledNotificationKinds', 'mutedGroupIds', 'blockedUserIds', 'angelConsentProvider'])
+        && hasValidPreferences(request.resource.data);
+
+      match /{collectionId}/{documentId} {
+        allow read: if isUser(uid)
+          && collectionId in ['lessonProgress', 'dailyChallengeResults', 'usagePeriods', 'angelMessages'];
+      }
+    }
+
+    match /{path=**}/memberships/{membershipId} {
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /groups/{groupId} {
+      function getOwnMembership() {
+        return get(/databases/$(database)/documents/groups/$(groupId)/memberships/$(request.auth.uid)).data;
+      }
+
+      function isMember() {
+        return isSignedIn() && getOwnMembership().status == 'active';
+      }
+
+      function isLeader() {
+        return isMember() && getOwnMembership().role == 'leader';
+      }
+
+      allow get: if isMember();
+
+      match /memberships/{uid} {
+        // A member may learn that a membership is missing, which is how "Deleted user" is known.
+        allow get: if isUser(uid) || isLeader() || (isMember() && (resource == null || resource.data.hasJoined == true));
+        allow list: if isLeader() || (isMember() && resource.data.hasJoined == true);
+      }
+
+      match /leaderData/{documentId} {
+        allow get: if isLeader();
+      }
+
+      match /requestNotes/{uid} {
+        allow read: if isLeader();
+      }
+
+      match /announcements/{announcementId} {
+        allow read: if isMember();
+      }
+
+      match /events/{eventId} {
+        allow read: if isMember();
+
+        match /rsvps/{uid} {
+          function isValidRsvp(rsvp) {
+            return rsvp.keys().hasOnly(['groupId', 'eventId', 'userId', 'answer', 'answeredAt'])
+              && rsvp.groupId == groupId
+              && rsvp.eventId == eventId
+              && rsvp.userId == uid
+              && rsvp.answer in ['yes', 'maybe', 'no']
+              && rsvp.answeredAt == request.time;
+          }
+
+          allow read: if isMember();
+          allow create, update: if isUser(uid)
+            && isMember()
+            && isValidRsvp(request.resource.data)
+            && exists(/databases/$(database)/documents/groups/$(groupId)/events/$(eventId));
+        }
+      }
+
+      match /assignments/{assignmentId} {
+        allow read: if isMember();
+
+        match /{collectionId}/{documentId} {
+          allow read: if isLeader() && collectionId in ['completions', 'summaries'];
+        }
+      }
+    }
+
+    match /newsItems/{itemId} {
+      allow read: if isSignedIn();
+    }
+
+    match /videoItems/{itemId} {
+      allow read: if isSignedIn();
+    }
+  }
+}

@@ -1,0 +1,5 @@
+import type { LanguageModelSettings } from './languageModelSettings';
+
+export function createProductionLanguageModel(): LanguageModelSettings {
+  return {};
+}

@@ -1,0 +1,3 @@
+export type PurchaseVerifier = object;
+
+export const unconnectedPurchaseVerifier: PurchaseVerifier = {};

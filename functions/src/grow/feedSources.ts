@@ -1,0 +1,3 @@
+export type FeedSource = object;
+
+export const FEED_SOURCES: FeedSource[] = [];

@@ -1,0 +1,2 @@
+export { startLesson } from './startLesson';
+export { submitAttempt } from './submitAttempt';

@@ -1,0 +1,5 @@
+import type { PushSender } from './pushSender';
+
+export function createProductionPushSender(): PushSender {
+  return {};
+}

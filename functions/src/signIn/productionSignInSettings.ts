@@ -1,0 +1,5 @@
+import type { SignInSettings } from './signInSettings';
+
+export function createProductionSignInSettings(): SignInSettings {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SiteSettings } from './siteSettings';
+
+export function createProductionSiteSettings(): SiteSettings {
+  return {};
+}

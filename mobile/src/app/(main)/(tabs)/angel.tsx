@@ -1,0 +1,3 @@
+export default function AngelScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function GrowScreen(): null {
+  return null;
+}

@@ -1,0 +1,35 @@
+import { LESSONS } from '@ambo/core/learn/catalog';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { JourneyMap } from '@/components/learn/JourneyMap';
+import { LearnHeader } from '@/components/learn/LearnHeader';
+import { LessonSheet } from '@/components/learn/LessonSheet';
+import { RefusedAttemptNotice } from '@/components/learn/RefusedAttemptNotice';
+import { Screen } from '@/components/ui/Screen';
+import { useCollapseOnScroll } from '@/hooks/app/useCollapseOnScroll';
+
+/** The parameter `lessonId` scrolls the map to that lesson and opens its sheet. */
+export default function LearnScreen(): ReactNode {
+  const navigation = useNavigation<{ setParams: (params: { lessonId?: string }) => void }>();
+  const { lessonId: linkedLessonId } = useLocalSearchParams<{ lessonId?: string }>();
+  const [tappedLessonId, setTappedLessonId] = useState<string>();
+  const { isCollapsed, scrollProps } = useCollapseOnScroll();
+  const linkedLesson = LESSONS.find(({ id }) => id === linkedLessonId);
+  const selectedLesson = LESSONS.find(({ id }) => id === tappedLessonId) ?? linkedLesson;
+
+  function closeSheet(): void {
+    setTappedLessonId(undefined);
+    if (linkedLessonId) navigation.setParams({ lessonId: undefined });
+  }
+
+  return (
+    <Screen>
+      <LearnHeader isCollapsed={isCollapsed} />
+      <RefusedAttemptNotice />
+      <JourneyMap focusedLesson={linkedLesson} onSelectLesson={setTappedLessonId} {...scrollProps} />
+      {selectedLesson && (
+        <LessonSheet lesson={selectedLesson} onSelectLesson={setTappedLessonId} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}

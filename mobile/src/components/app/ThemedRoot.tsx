@@ -1,0 +1,40 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { vars } from 'nativewind';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useColors, useColorSchemeName } from '@/hooks/app/useTheme';
+import { ToastHost } from '../ui/ToastHost';
+
+/** Applies the theme to NativeWind's variables, the navigator and the status bar. */
+export function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
+  const isDark = useColorSchemeName() === 'dark';
+  const colors = useColors();
+  const variables = useMemo(
+    () => vars(Object.fromEntries(Object.entries(colors).map(([token, value]) => [`--${token}`, value]))),
+    [colors],
+  );
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: colors.background, card: colors.surface },
+    };
+  }, [isDark, colors]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <KeyboardProvider>
+        <ThemeProvider value={navigationTheme}>
+          <View className="flex-1 bg-background" style={variables}>
+            <StatusBar style={isDark ? 'light' : 'dark'} />
+            {children}
+            <ToastHost />
+          </View>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,104 @@
+import { getLessonSummary } from '@ambo/core/learn/catalog';
+import { findCurrentLesson, getMastery, PASSING_SCORE } from '@ambo/core/learn/learner';
+import { MAX_MASTERY } from '@ambo/core/learn/lesson';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUser } from '@/hooks/account/useUser';
+import { useGoBack } from '@/hooks/app/useGoBack';
+import type { LessonResult, LessonRun, QuizRun } from '@/hooks/learn/useLessonRun';
+import { useOpenLesson } from '@/hooks/learn/useOpenLesson';
+import { Stars } from '../learn/Stars';
+import { MissedQuestions } from '../quiz/MissedQuestions';
+import { ResultSummary } from '../quiz/ResultSummary';
+import { Button } from '../ui/Button';
+import { Glow } from '../ui/Glow';
+import { GradientScreen } from '../ui/GradientScreen';
+import { Icon } from '../ui/Icon';
+import { RoseWindow } from '../ui/RoseWindow';
+import { Text } from '../ui/Text';
+
+const WINDOW_SIZE = 210;
+
+interface LessonResultsProps {
+  run: LessonRun;
+  quiz: QuizRun;
+  result: LessonResult;
+  onRetry: () => void;
+  onReview: () => void;
+}
+
+function getOutcome(
+  { score, talentsEarned }: LessonResult,
+  level: number,
+): 'failed' | 'replayed' | 'completed' | 'improved' {
+  if (score < PASSING_SCORE) return 'failed';
+  if (talentsEarned === 0) return 'replayed';
+  return level === 1 ? 'completed' : 'improved';
+}
+
+export function LessonResults({ run, quiz, result, onRetry, onReview }: LessonResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const goBack = useGoBack();
+  const openLesson = useOpenLesson();
+  const { lessonId, level } = run;
+  const { index } = getLessonSummary(lessonId);
+  const mastery = getMastery(user, lessonId);
+  const outcome = getOutcome(result, level);
+  const currentLesson = findCurrentLesson(user);
+  const hasUnlockedLesson =
+    outcome === 'completed' && currentLesson !== undefined && currentLesson.index > index;
+
+  const failedActions = (
+    <>
+      <Button label={t('lesson.results.retry')} variant="accent" onPress={onRetry} />
+      <Button label={t('lesson.results.review')} variant="onDark" size="small" onPress={onReview} />
+      <Button label={t('lesson.results.back')} variant="linkOnDark" size="small" onPress={goBack} />
+    </>
+  );
+  const passedActions = (
+    <>
+      <Button label={t('lesson.results.back')} variant="accent" onPress={goBack} />
+      {mastery < MAX_MASTERY && (
+        <Button
+          label={t('lesson.results.nextLevel', { level: mastery + 1 })}
+          variant="linkOnDark"
+          isLoading={openLesson.isPending}
+          onPress={() => openLesson.mutate({ lessonId, level: mastery + 1 })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <GradientScreen footer={outcome === 'failed' ? failedActions : passedActions}>
+      {outcome !== 'failed' && (
+        <Glow size={WINDOW_SIZE}>
+          <RoseWindow
+            size={WINDOW_SIZE}
+            masteryByLessonId={user.masteryByLessonId}
+            highlightedIndex={outcome === 'replayed' ? undefined : index}
+          />
+        </Glow>
+      )}
+      <Stars mastery={mastery} size={36} isOnDark />
+      <ResultSummary
+        title={t(`lesson.results.${outcome}.title`, { level })}
+        message={t(`lesson.results.${outcome}.message`)}
+        score={result.score}
+        talentsEarned={result.talentsEarned}
+      />
+      {hasUnlockedLesson && (
+        <View className="flex-row items-center gap-2">
+          <Icon icon={LockOpen} color="onDarkAccent" size={18} />
+          <Text color="onDarkAccent" className="shrink">
+            {t('lesson.results.unlocked', { title: currentLesson.title })}
+          </Text>
+        </View>
+      )}
+      <MissedQuestions questions={quiz.questions.filter(({ id }) => result.missedQuestionIds.includes(id))} />
+    </GradientScreen>
+  );
+}

@@ -23,6 +23,8 @@ export interface Cache {
   /** Makes `values` the whole content of the collection. */
   replace: <Value>(collection: CacheCollection<Value>, values: Value[]) => Promise<void>;
   remove: <Value>(collection: CacheCollection<Value>, id: string) => Promise<void>;
+  /** Erases every collection whose path starts with `parentPath` and a slash. */
+  removeTree: (parentPath: string) => Promise<void>;
 }
 
 type Row = { json: string };
@@ -87,5 +89,14 @@ export function createCache(database: Database, ownerId: string, onChange: (path
       write(path, (connection) =>
         connection.runAsync(`DELETE ${IN_COLLECTION} AND id = ?`, [ownerId, path, id]),
       ),
+    removeTree: async (parentPath) => {
+      const rows = await database.run((connection) =>
+        connection.getAllAsync<{ collection: string }>(
+          'DELETE FROM documents WHERE owner_id = ? AND instr(collection, ?) = 1 RETURNING collection',
+          [ownerId, `${parentPath}/`],
+        ),
+      );
+      for (const path of new Set(rows.map(({ collection }) => collection))) onChange(path);
+    },
   };
 }

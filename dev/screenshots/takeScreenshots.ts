@@ -10,6 +10,7 @@ import { type Browser, chromium } from 'playwright-core';
 import { createContext } from '../../functions/src/runtime/createContext';
 import { type BackendAddress, DEV_PORTS, PROJECT_ID } from '../backendAddress';
 import { createDevServerServices } from '../functions/devServerServices';
+import { findChromium } from '../scripts/findChromium';
 import { LOOPBACK, withBackend } from '../scripts/startBackend';
 import { seedBackend } from '../server/seed/seedBackend';
 import { SAMPLE_USERS } from '../server/seed/seedUsers';
@@ -48,7 +49,7 @@ async function launchBrowser({ ports }: BackendAddress): Promise<Browser> {
   );
   const rules = [...portRules, `MAP ${LOOPBACK} ${LOOPBACK}`, 'MAP * ~NOTFOUND'];
   return chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? (await execa('which', ['chromium'])).stdout,
+    executablePath: await findChromium(),
     args: [`--host-resolver-rules=${rules.join(',')}`],
   });
 }

@@ -5,13 +5,15 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useColors, useColorSchemeName } from '@/hooks/app/useTheme';
+import { THEME_COLORS } from '@/constants/colors';
+import { ColorSchemeContext, usePreferredColorScheme } from '@/hooks/app/useTheme';
 import { ToastHost } from '../ui/ToastHost';
 
 /** Applies the theme to NativeWind's variables, the navigator and the status bar. */
 export function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
-  const isDark = useColorSchemeName() === 'dark';
-  const colors = useColors();
+  const colorScheme = usePreferredColorScheme();
+  const isDark = colorScheme === 'dark';
+  const colors = THEME_COLORS[colorScheme];
   const variables = useMemo(
     () => vars(Object.fromEntries(Object.entries(colors).map(([token, value]) => [`--${token}`, value]))),
     [colors],
@@ -30,8 +32,10 @@ export function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
         <ThemeProvider value={navigationTheme}>
           <View className="flex-1 bg-background" style={variables}>
             <StatusBar style={isDark ? 'light' : 'dark'} />
-            {children}
-            <ToastHost />
+            <ColorSchemeContext value={colorScheme}>
+              {children}
+              <ToastHost />
+            </ColorSchemeContext>
           </View>
         </ThemeProvider>
       </KeyboardProvider>

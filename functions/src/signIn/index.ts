@@ -1,1 +1,2 @@
-export {};
+export { exchangeGoogleCode } from './exchangeGoogleCode';
+export { redirectSignIn } from './redirectSignIn';

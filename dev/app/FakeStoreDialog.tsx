@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
-import type { Billing } from '@/services/billing/billing';
+import { ChoiceDialog } from './ChoiceDialog';
+import type { FakeBilling, FakeStoreOption } from './fakeBilling';
 
-export function FakeStoreDialog({ billing }: { billing: Billing }): ReactNode {
-  return billing && null;
+const OPTIONS: FakeStoreOption[] = [
+  { label: 'Pay', status: 'purchased' },
+  { label: 'Leave pending for 30 seconds', status: 'pending' },
+  { label: 'Refuse the payment', status: 'refused' },
+];
+
+/** Stands in for the store's payment sheet. Dismissing it cancels the purchase. */
+export function FakeStoreDialog({ billing }: { billing: FakeBilling }): ReactNode {
+  return <ChoiceDialog title="Test store" choice={billing.choice} options={OPTIONS} />;
 }

@@ -1,1 +1,1 @@
-export {};
+export { redeemReceipt } from './redeemReceipt';

@@ -16,3 +16,8 @@ export const membershipSchema = z.object({
   decidedAt: instantSchema.nullable(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
+
+export type MembershipRole = Membership['role'];
+
+/** The most groups that one user can be active or pending in. */
+export const MAX_GROUP_COUNT = 50;

@@ -1,14 +1,20 @@
+import { generateKeyPairSync } from 'node:crypto';
 import type { SignInSettings } from '../../functions/src/signIn/signInSettings';
-import { type BackendAddress, getFunctionUrl } from '../backendAddress';
+import { type BackendAddress, getDevServerUrl, getFunctionUrl } from '../backendAddress';
 
-/** The port of the local OpenID provider that the sign-in tests start. Test logins need none. */
+function generatePrivateKey(): string {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  return privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
+}
+
+/** The dev server's OpenID provider stands in for both Google and Apple. Test logins skip it. */
 export function createDevSignInSettings(address: BackendAddress): SignInSettings {
-  const origin = `http://${address.host}:${address.ports.devServer}/oauth`;
+  const origin = `${getDevServerUrl(address)}/openid`;
   return {
     google: {
       secrets: [],
       getClient: () => ({
-        tokenUrl: `${origin}/token`,
+        tokenUrl: `${origin}/auth/token`,
         clientId: 'dev-client',
         clientSecret: 'dev-secret',
         redirectUri: getFunctionUrl(address, 'redirectSignIn'),
@@ -20,8 +26,8 @@ export function createDevSignInSettings(address: BackendAddress): SignInSettings
         origin,
         teamId: 'DEVTEAM000',
         clientId: 'app.ambo.dev',
-        keyId: 'dev',
-        privateKey: '',
+        keyId: 'DEVKEY0000',
+        privateKey: generatePrivateKey(),
       }),
     },
   };

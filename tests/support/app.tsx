@@ -1,9 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { App } from '@/App';
+import { routes } from '@/routes';
 import type { Account } from './accounts';
 import { addCleanup } from './cleanups';
 import { createPhone, type Phone } from './phone';
+
+// With a cold Jest cache, compiling the routes during the first render would use up its timeout.
+for (const routePath of routes.keys()) routes(routePath);
 
 let closeApp = () => {};
 

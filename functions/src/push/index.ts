@@ -1,1 +1,1 @@
-export {};
+export { setPushToken } from './setPushToken';

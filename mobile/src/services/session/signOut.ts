@@ -1,5 +1,6 @@
 import { AppError } from '@ambo/core/common/errors';
 import { signOut } from 'firebase/auth';
+import { removePushTokens } from '../push/syncPushToken';
 import type { Database } from '../storage/database';
 import { eraseQueuedWrites } from '../storage/deviceState';
 import { withTimeout } from '../sync/withTimeout';
@@ -13,9 +14,10 @@ export async function endSession(session: Session, database: Database): Promise<
   await signOut(session.auth);
 }
 
-/** Rejects with the code `offline`, and stays signed in, while a queued write is unsent. */
+/** Rejects with the code `offline`, and stays signed in, while a write is unsent or a push token remains. */
 export async function signOutSafely(session: Session, database: Database): Promise<void> {
   const isFlushed = await withTimeout(session.syncQueue.flush(), FLUSH_TIMEOUT_MS);
   if (!isFlushed) throw new AppError('offline', 'The sync queue still holds unsent writes');
+  await removePushTokens(session);
   await endSession(session, database);
 }

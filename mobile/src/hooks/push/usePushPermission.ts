@@ -1,0 +1,35 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '@/hooks/app/useRuntime';
+import type { PushPermission } from '@/services/push/push';
+
+const QUERY_KEY = ['pushPermission'];
+
+/** `undefined` until first read. It is read again on each return from the system's settings. */
+export function usePushPermission(): PushPermission | undefined {
+  const { push } = useServices();
+  const { data, refetch } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: push.getPermission,
+    networkMode: 'always',
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refetch();
+    });
+    return () => subscription.remove();
+  }, [refetch]);
+  return data;
+}
+
+/** Returns a function that shows the system's permission dialog. */
+export function useRequestPushPermission(): () => void {
+  const { push } = useServices();
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationFn: () => push.requestPermission(),
+    onSuccess: (permission) => queryClient.setQueryData(QUERY_KEY, permission),
+  });
+  return () => mutate();
+}

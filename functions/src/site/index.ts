@@ -1,1 +1,1 @@
-export {};
+export { site } from './site';

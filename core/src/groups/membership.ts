@@ -17,7 +17,5 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-export type MembershipRole = Membership['role'];
-
 /** The most groups that one user can be active or pending in. */
 export const MAX_GROUP_COUNT = 50;

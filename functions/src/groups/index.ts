@@ -1,1 +1,11 @@
+export { createGroup } from './createGroup';
+export { decideJoinRequest } from './decideJoinRequest';
+export { deleteGroup } from './deleteGroup';
 export { eraseDeletedGroup } from './groupDeletion';
+export { leaveGroup } from './leaveGroup';
+export { previewInvite } from './previewInvite';
+export { regenerateInviteCode } from './regenerateInviteCode';
+export { removeMember } from './removeMember';
+export { requestToJoin } from './requestToJoin';
+export { setMemberRole } from './setMemberRole';
+export { updateGroup } from './updateGroup';

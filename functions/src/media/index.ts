@@ -1,1 +1,3 @@
-export {};
+export { eraseUnattachedImages } from './eraseUnattachedImages';
+export { removeImage } from './removeImage';
+export { uploadImage } from './uploadImage';

@@ -57,7 +57,7 @@ module.exports = {
       transform: { '\\.(ts|m?js)$': '<rootDir>/tests/support/esbuildTransform.cjs' },
       // These packages ship only as ES modules.
       transformIgnorePatterns: [
-        '/node_modules/(?!(stemmer|normalize-url|oauth2-mock-server|is-plain-obj|get-port)/)',
+        '/node_modules/(?!(stemmer|normalize-url|oauth2-mock-server|is-plain-obj|encoding-sniffer|@exodus)/)',
       ],
       setupFilesAfterEnv: ['<rootDir>/tests/support/setupNode.ts'],
     },

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { ProfileGate } from '@/components/app/ProfileGate';
+import { PushOverlay } from '@/components/push/PushOverlay';
 import { useAppState } from '@/hooks/app/useRuntime';
 import { SessionContext } from '@/hooks/app/useSession';
 
@@ -17,6 +18,7 @@ export default function MainLayout(): ReactNode {
         <BottomSheetModalProvider>
           <Stack screenOptions={{ headerShown: false }} />
           <BackgroundTasks />
+          <PushOverlay />
         </BottomSheetModalProvider>
       </ProfileGate>
     </SessionContext>

@@ -10,6 +10,7 @@ import { useCreateProfile } from '@/hooks/account/useCreateProfile';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useAppState } from '@/hooks/app/useRuntime';
 import { useSchemaForm } from '@/hooks/app/useSchemaForm';
+import { usePushTokenSync } from '@/hooks/push/usePushTokenSync';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Checkbox } from '../ui/Checkbox';
@@ -33,6 +34,8 @@ export function OnboardingScreen(): ReactNode {
     isAgeConfirmed: false,
     hasConsented: false,
   });
+  // The phone must stop getting the previous account's pushes before this one has a profile.
+  usePushTokenSync();
   const submit = handleSubmit((form) => createProfile.mutate(form));
 
   return (

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+interface EmptyStateProps extends Pick<ScrollViewProps, 'refreshControl'> {
   icon: LucideIcon;
   title: string;
   message: string;
@@ -12,9 +12,12 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, children, refreshControl }: EmptyStateProps): ReactNode {
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center gap-2 px-5 py-8">
+    <ScrollView
+      refreshControl={refreshControl}
+      contentContainerClassName="grow items-center justify-center gap-2 px-5 py-8"
+    >
       <View className="mb-4 size-28 items-center justify-center rounded-b-card rounded-t-[56px] border-[1.5px] border-accent bg-accent-muted pt-2">
         <Icon icon={icon} color="accentText" size={44} />
       </View>

@@ -1,1 +1,1 @@
-export {};
+export { renameUser } from './renameUser';

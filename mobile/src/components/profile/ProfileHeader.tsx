@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import Flame from 'lucide-react-native/icons/flame';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +19,13 @@ import { IconButton } from '../ui/IconButton';
 import { StatsStrip } from '../ui/StatsStrip';
 import { Text } from '../ui/Text';
 
-export function ProfileHeader({ isCollapsed }: { isCollapsed: boolean }): ReactNode {
+interface ProfileHeaderProps {
+  isCollapsed: boolean;
+  /** `undefined` until the friend list has first loaded. */
+  friendCount: number | undefined;
+}
+
+export function ProfileHeader({ isCollapsed, friendCount }: ProfileHeaderProps): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const user = useUser();
@@ -51,6 +58,12 @@ export function ProfileHeader({ isCollapsed }: { isCollapsed: boolean }): ReactN
             stats={[
               { icon: Flame, value: getCurrentStreak(user, today), label: t('learn.stats.streak') },
               { icon: Coins, value: user.talents, label: t('learn.stats.talents') },
+              {
+                icon: Users,
+                value: friendCount ?? '–',
+                label: t('friends.countLabel', { count: friendCount ?? 0 }),
+                onPress: () => router.navigate('/friends'),
+              },
             ]}
           />
         </View>

@@ -1,0 +1,44 @@
+import type { User } from '@ambo/core/account/user';
+import { AppError } from '@ambo/core/common/errors';
+import type { QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import { requireUser } from '../account/requireUser';
+import { findUnusedInviteCode } from '../groups/generateInviteCode';
+import type { UserContext } from '../runtime/definitions';
+import { consumeRateLimit } from '../runtime/rateLimit';
+import { parseVisibleUser } from './friendships';
+
+const LOOKUP_RATE_LIMIT = { action: 'lookUpFriendCode', maxPerDay: 200 };
+
+export async function findOwnCode(
+  transaction: Transaction,
+  { db, uid }: UserContext,
+): Promise<QueryDocumentSnapshot | undefined> {
+  const { docs } = await transaction.get(db.collection('friendCodes').where('userId', '==', uid).limit(1));
+  return docs[0];
+}
+
+/** Reads and then writes, so call it after the transaction's other reads and before its writes. */
+export async function createOwnCode(
+  transaction: Transaction,
+  { db, uid, now }: UserContext,
+): Promise<string> {
+  const code = await findUnusedInviteCode(transaction, db.collection('friendCodes'));
+  transaction.create(db.doc(`friendCodes/${code}`), { userId: uid, createdAt: now });
+  return code;
+}
+
+/** The user who owns `code`. An owner who blocks the caller gets the same refusal as an unknown code. */
+export async function requireCodeOwner(context: UserContext, code: string): Promise<User> {
+  const { db, uid } = context;
+  const caller = requireUser(await db.doc(`users/${uid}`).get());
+  await consumeRateLimit(context, LOOKUP_RATE_LIMIT);
+
+  const ownerId: string | undefined = (await db.doc(`friendCodes/${code}`).get()).get('userId');
+  if (ownerId === uid) throw new AppError('friend-code-own', 'The caller owns the code');
+  if (ownerId && caller.blockedUserIds.includes(ownerId)) {
+    throw new AppError('friend-blocked', 'The caller blocks the owner of the code');
+  }
+  const owner = ownerId && parseVisibleUser(await db.doc(`users/${ownerId}`).get(), uid);
+  if (!owner) throw new AppError('friend-code-not-found', 'No user owns the code');
+  return owner;
+}

@@ -32,6 +32,14 @@ export function gradeQuiz(keys: AnswerKey[], answers: Answers): QuizGrade {
   };
 }
 
+/** The questions that have an answer in `answers`, and a wrong one. */
+export function getMissedQuestions(questions: Question[], answers: Answers): Question[] {
+  return questions.filter((question) => {
+    const selection = answers[question.id];
+    return selection !== undefined && !gradeAnswer(question, selection);
+  });
+}
+
 /** True and False keep their order, and an `order` question never starts out solved. */
 export function shuffleOptions(question: Question, getRandom: () => number): Question {
   if (question.type === 'truefalse') return question;

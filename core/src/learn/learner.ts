@@ -1,5 +1,5 @@
 import { z } from 'zod/v3';
-import { LESSONS, type LessonSummary } from './catalog';
+import { CHAPTERS, LESSONS, type LessonSummary } from './catalog';
 import { recordActiveDay, streakSchema } from './streak';
 
 export const PASSING_SCORE = 80;
@@ -9,12 +9,14 @@ export const TALENTS_PER_LEVEL = 10;
 export const learnerSchema = streakSchema.extend({
   talents: z.number(),
   masteryByLessonId: z.record(z.number()),
+  challengeScoreByDay: z.record(z.number()).default({}),
 });
 export type Learner = z.infer<typeof learnerSchema>;
 
 export const NEW_LEARNER: Learner = {
   talents: 0,
   masteryByLessonId: {},
+  challengeScoreByDay: {},
   streakCount: 0,
   lastActiveDate: null,
   activeDates: [],
@@ -26,6 +28,8 @@ export interface GradedAttempt {
   score: number;
   day: string;
 }
+
+export type Milestone = 'chapter' | 'course';
 
 export function getMastery(learner: Learner, lessonId: string): number {
   return learner.masteryByLessonId[lessonId] ?? 0;
@@ -40,6 +44,15 @@ export function findCurrentLesson(learner: Learner): LessonSummary | undefined {
   return LESSONS.find(({ id }) => getMastery(learner, id) === 0);
 }
 
+/** The largest finished part of the course that `lesson` belongs to, if any. */
+export function findMilestone(learner: Learner, lesson: LessonSummary): Milestone | undefined {
+  if (!findCurrentLesson(learner)) return 'course';
+  const isChapterCompleted = CHAPTERS[lesson.chapterOrder - 1]?.lessons.every(
+    ({ id }) => getMastery(learner, id) > 0,
+  );
+  return isChapterCompleted ? 'chapter' : undefined;
+}
+
 export function isLessonUnlocked(learner: Learner, lesson: LessonSummary): boolean {
   return lesson.index <= (findCurrentLesson(learner)?.index ?? LESSONS.length);
 }
@@ -51,10 +64,11 @@ export function isLevelUnlocked(learner: Learner, lessonId: string, level: numbe
 /** Idempotent, so the phone may apply a queued attempt over state that already includes it. */
 export function applyAttempt(learner: Learner, attempt: GradedAttempt): Learner {
   const { lessonId, level, score, day } = attempt;
-  const { talents, masteryByLessonId } = learner;
+  const { talents, masteryByLessonId, challengeScoreByDay } = learner;
   const earnsLevel = score >= PASSING_SCORE && level === getMastery(learner, lessonId) + 1;
   return {
     ...recordActiveDay(learner, day),
+    challengeScoreByDay,
     talents: earnsLevel ? talents + TALENTS_PER_LEVEL : talents,
     masteryByLessonId: earnsLevel ? { ...masteryByLessonId, [lessonId]: level } : masteryByLessonId,
   };

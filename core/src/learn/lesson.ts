@@ -44,6 +44,15 @@ export const lessonFileSchema = z.object({
 export const lessonSchema = lessonFileSchema.extend({ version: z.string() });
 export type Lesson = z.infer<typeof lessonSchema>;
 
+/** The `2-5` of the question id `2-5-q11` or the card id `2-5-c3`. */
+export function getLessonId(contentId: string): string {
+  return contentId.slice(0, contentId.lastIndexOf('-'));
+}
+
+export function getCardId(lessonId: string, cardIndex: number): string {
+  return `${lessonId}-c${cardIndex + 1}`;
+}
+
 export function getLevelQuestions<Leveled extends { level: number }>(
   questions: Leveled[],
   level: number,

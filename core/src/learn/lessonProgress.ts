@@ -10,5 +10,9 @@ export const lessonProgressSchema = z.object({
   completedAt: instantSchema.nullable().default(null),
   /** The level that was started and not yet passed. Opening it again is not a lesson start. */
   openLevel: z.number().nullable().default(null),
+  /** What the first attempt at level 1 missed, for a group's summary. `null` before that attempt. */
+  firstMissedQuestionIds: z.array(z.string()).nullable().default(null),
+  /** The groups whose summary has counted that attempt. */
+  summarizedGroupIds: z.array(z.string()).default([]),
 });
 export type LessonProgress = z.infer<typeof lessonProgressSchema>;

@@ -24,3 +24,13 @@ export function getCurrentStreak(streak: Omit<Streak, 'activeDates'>, today: str
   if (!streak.lastActiveDate) return 0;
   return countDaysBetween(streak.lastActiveDate, today) > 1 ? 0 : streak.streakCount;
 }
+
+export function getLongestStreak({ activeDates }: Pick<Streak, 'activeDates'>): number {
+  let longestCount = 0;
+  let runCount = 0;
+  for (const [index, day] of activeDates.entries()) {
+    runCount = activeDates[index - 1] === shiftDay(day, -1) ? runCount + 1 : 1;
+    longestCount = Math.max(longestCount, runCount);
+  }
+  return longestCount;
+}

@@ -1,1 +1,4 @@
-export {};
+export { startChallenge } from './startChallenge';
+export { startPractice } from './startPractice';
+export { submitChallenge } from './submitChallenge';
+export { submitPractice } from './submitPractice';

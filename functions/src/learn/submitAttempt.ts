@@ -1,3 +1,4 @@
+import { recordAnswers } from '@ambo/core/challenge/missedDays';
 import { AppError } from '@ambo/core/common/errors';
 import { submitAttemptCallable } from '@ambo/core/learn/callables';
 import { gradeQuiz } from '@ambo/core/learn/grading';
@@ -10,6 +11,7 @@ import {
 } from '@ambo/core/learn/learner';
 import { getLevelQuestions } from '@ambo/core/learn/lesson';
 import { requireUser } from '../account/requireUser';
+import { readMissedDays, writeMissedDays } from '../challenge/missedDays';
 import { defineCallable } from '../runtime/definitions';
 import { getLocalDay } from '../runtime/localDay';
 import { bridgeSkippedDay, clampCompletionTime } from './completionTime';
@@ -43,7 +45,8 @@ export const submitAttempt = defineCallable(submitAttemptCallable, (context, att
     }
 
     const { answerKeys, deliveredAt } = deliverySchema.parse(deliverySnapshot.data());
-    const { score, missedQuestionIds } = gradeQuiz(getLevelQuestions(answerKeys, level), attempt.answers);
+    const levelKeys = getLevelQuestions(answerKeys, level);
+    const { score, missedQuestionIds } = gradeQuiz(levelKeys, attempt.answers);
     const completedAt = clampCompletionTime(attempt.completedAt, deliveredAt, now);
     const day = getLocalDay(completedAt, timeZone);
     const learner = applyAttempt(bridgeSkippedDay(user, completedAt, timeZone), {
@@ -54,7 +57,9 @@ export const submitAttempt = defineCallable(submitAttemptCallable, (context, att
     });
     const progress = parseProgress(progressSnapshot, uid, lessonId);
     const mastery = getMastery(learner, lessonId);
+    const missedDays = await readMissedDays(transaction, context);
 
+    writeMissedDays(transaction, context, recordAnswers(missedDays, levelKeys, attempt.answers, day));
     transaction.update(userReference, { ...learner, timeZone });
     transaction.create(attemptReference, { userId: uid, lessonId, level, score, missedQuestionIds, day });
     transaction.set(progressReference, {
@@ -63,6 +68,7 @@ export const submitAttempt = defineCallable(submitAttemptCallable, (context, att
       bestScore: Math.max(progress.bestScore, score),
       completedAt: mastery > 0 ? new Date(progress.completedAt ?? completedAt) : null,
       openLevel: score >= PASSING_SCORE && progress.openLevel === level ? null : progress.openLevel,
+      firstMissedQuestionIds: progress.firstMissedQuestionIds ?? (level === 1 ? missedQuestionIds : null),
     });
     return learner;
   });

@@ -1,1 +1,1 @@
-export {};
+export { getLiturgicalDays } from './getLiturgicalDays';

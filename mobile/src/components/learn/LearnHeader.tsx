@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { useUser } from '@/hooks/account/useUser';
 import { useToday } from '@/hooks/app/useToday';
+import { LiturgicalDayLabel } from '../liturgy/LiturgicalDayLabel';
 import { Collapsible } from '../ui/Collapsible';
 import { GradientHeader } from '../ui/GradientHeader';
 import { RoseWindow } from '../ui/RoseWindow';
@@ -17,16 +18,19 @@ import { StatsStrip } from '../ui/StatsStrip';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { RoseWindowSheet } from './RoseWindowSheet';
+import { StreakSheet } from './StreakSheet';
 
 export function LearnHeader({ isCollapsed }: { isCollapsed: boolean }): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   const today = useToday();
   const [isWindowOpen, setIsWindowOpen] = useState(false);
+  const [isStreakOpen, setIsStreakOpen] = useState(false);
   return (
     <GradientHeader className="px-5 pb-4">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
+<LiturgicalDayLabel />
           <Text role="heading" variant="display" color="onDark" maxScale={MAX_BAR_TEXT_SCALE}>
             {t('learn.title')}
           </Text>
@@ -39,7 +43,7 @@ export function LearnHeader({ isCollapsed }: { isCollapsed: boolean }): ReactNod
         <View className="pt-3">
           <StatsStrip
             stats={[
-              { icon: Flame, value: getCurrentStreak(user, today), label: t('learn.stats.streak') },
+              { icon: Flame, value: getCurrentStreak(user, today), label: t('learn.stats.streak'), onPress: () => setIsStreakOpen(true) },
               { icon: Coins, value: user.talents, label: t('learn.stats.talents') },
               {
                 icon: BookOpen,
@@ -51,6 +55,7 @@ export function LearnHeader({ isCollapsed }: { isCollapsed: boolean }): ReactNod
         </View>
       </Collapsible>
       {isWindowOpen && <RoseWindowSheet onClose={() => setIsWindowOpen(false)} />}
+{isStreakOpen && <StreakSheet onClose={() => setIsStreakOpen(false)} />}
     </GradientHeader>
   );
 }

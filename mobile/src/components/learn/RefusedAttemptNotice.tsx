@@ -11,10 +11,10 @@ export function RefusedAttemptNotice(): ReactNode {
   const { t } = useTranslation();
   const attempt = useRefusedAttempt();
   if (!attempt) return null;
-  const { title } = getLessonSummary(attempt.lessonId);
+  const message = attempt.lessonId ? t('learn.attemptRefused', { title: getLessonSummary(attempt.lessonId).title }) : t('challenge.notSaved');
   return (
     <View className="px-5 pt-3">
-      <Notice icon={CircleAlert} tone="danger" message={t('learn.attemptRefused', { title })}>
+      <Notice icon={CircleAlert} tone="danger" message={message}>
         <View className="flex-row gap-2">
           <Button
             label={t('common.retry')}

@@ -1,5 +1,5 @@
 import { getLessonSummary } from '@ambo/core/learn/catalog';
-import { findCurrentLesson, getMastery, PASSING_SCORE } from '@ambo/core/learn/learner';
+import { findCurrentLesson, findMilestone, getMastery, PASSING_SCORE } from '@ambo/core/learn/learner';
 import { MAX_MASTERY } from '@ambo/core/learn/lesson';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
@@ -18,6 +18,8 @@ import { GradientScreen } from '../ui/GradientScreen';
 import { Icon } from '../ui/Icon';
 import { RoseWindow } from '../ui/RoseWindow';
 import { Text } from '../ui/Text';
+import { Confetti } from './Confetti';
+import { MilestoneCard } from './MilestoneCard';
 
 const WINDOW_SIZE = 210;
 
@@ -44,9 +46,12 @@ export function LessonResults({ run, quiz, result, onRetry, onReview }: LessonRe
   const goBack = useGoBack();
   const openLesson = useOpenLesson();
   const { lessonId, level } = run;
-  const { index } = getLessonSummary(lessonId);
+  const lesson = getLessonSummary(lessonId);
+  const { index, chapterOrder } = lesson;
   const mastery = getMastery(user, lessonId);
   const outcome = getOutcome(result, level);
+  const outcomeTitle = t(`lesson.results.${outcome}.title`, { level });
+  const milestone = outcome === 'completed' ? findMilestone(user, lesson) : undefined;
   const currentLesson = findCurrentLesson(user);
   const hasUnlockedLesson =
     outcome === 'completed' && currentLesson !== undefined && currentLesson.index > index;
@@ -73,6 +78,7 @@ export function LessonResults({ run, quiz, result, onRetry, onReview }: LessonRe
   );
 
   return (
+<>
     <GradientScreen footer={outcome === 'failed' ? failedActions : passedActions}>
       {outcome !== 'failed' && (
         <Glow size={WINDOW_SIZE}>
@@ -85,11 +91,12 @@ export function LessonResults({ run, quiz, result, onRetry, onReview }: LessonRe
       )}
       <Stars mastery={mastery} size={36} isOnDark />
       <ResultSummary
-        title={t(`lesson.results.${outcome}.title`, { level })}
-        message={t(`lesson.results.${outcome}.message`)}
+        title={milestone ? t(`lesson.milestones.${milestone}.title`, { order: chapterOrder }) : outcomeTitle}
+        message={milestone ? outcomeTitle : t(`lesson.results.${outcome}.message`)}
         score={result.score}
         talentsEarned={result.talentsEarned}
       />
+      {milestone && <MilestoneCard milestone={milestone} chapterOrder={chapterOrder} />}
       {hasUnlockedLesson && (
         <View className="flex-row items-center gap-2">
           <Icon icon={LockOpen} color="onDarkAccent" size={18} />
@@ -100,5 +107,7 @@ export function LessonResults({ run, quiz, result, onRetry, onReview }: LessonRe
       )}
       <MissedQuestions questions={quiz.questions.filter(({ id }) => result.missedQuestionIds.includes(id))} />
     </GradientScreen>
+{milestone && <Confetti />}
+</>
   );
 }

@@ -8,12 +8,12 @@ import { QuestionStep } from './QuestionStep';
 interface QuizProps {
   questions: Question[];
   /** Answers from before the quiz was left. It continues at the first unanswered question. */
-  initialAnswers: Answers;
-  onAnswer: (answers: Answers) => void;
+  initialAnswers?: Answers;
+  onAnswer?: (answers: Answers) => void;
   onFinish: (answers: Answers) => void;
 }
 
-export function Quiz({ questions, initialAnswers, onAnswer, onFinish }: QuizProps): ReactNode {
+export function Quiz({ questions, initialAnswers = {}, onAnswer, onFinish }: QuizProps): ReactNode {
   const lastIndex = questions.length - 1;
   const [answers, setAnswers] = useState(initialAnswers);
   const [questionIndex, setQuestionIndex] = useState(Math.min(Object.keys(initialAnswers).length, lastIndex));
@@ -22,7 +22,7 @@ export function Quiz({ questions, initialAnswers, onAnswer, onFinish }: QuizProp
   function saveAnswer(questionId: string, selection: string[]): void {
     const nextAnswers = { ...answers, [questionId]: selection };
     setAnswers(nextAnswers);
-    onAnswer(nextAnswers);
+    onAnswer?.(nextAnswers);
   }
 
   return (

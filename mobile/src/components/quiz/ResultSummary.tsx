@@ -17,11 +17,8 @@ interface ResultSummaryProps {
   talentsEarned: number;
 }
 
-export function ResultSummary({ title, message, score, talentsEarned }: ResultSummaryProps): ReactNode {
-  const { t } = useTranslation();
-  const streak = getCurrentStreak(useUser(), useToday());
-  return (
-    <>
+export function ResultHeading({ title, message }: Pick<ResultSummaryProps, 'title' | 'message'>): ReactNode {
+ return (
       <View className="items-center gap-1">
         <Text role="heading" variant="display" color="onDark" maxScale={1.3} className="text-center">
           {title}
@@ -30,6 +27,15 @@ export function ResultSummary({ title, message, score, talentsEarned }: ResultSu
           {message}
         </Text>
       </View>
+);
+}
+
+export function ResultSummary({ title, message, score, talentsEarned }: ResultSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const streak = getCurrentStreak(useUser(), useToday());
+  return (
+    <>
+      <ResultHeading title={title} message={message} />
       <StatsStrip
         stats={[
           { icon: CircleCheck, value: `${score}%`, label: t('learn.stats.score') },

@@ -1,35 +1,37 @@
 import { useMutation } from '@tanstack/react-query';
+import { challengeOperation } from '@/services/challenge/challengeOperations';
 import { attemptOperation } from '@/services/learn/attemptOperation';
 import { getQueuePath } from '@/services/sync/syncOperation';
 import { useLocalQuery } from '../app/useLocalQuery';
 import { useSession } from '../app/useSession';
 
 interface RefusedAttempt {
-  lessonId: string;
+  /** `undefined` for a Daily Challenge. */
+  lessonId: string | undefined;
   retry: () => void;
   remove: () => void;
 }
 
-/** The oldest queued attempt that the server refused, if any. */
+/** A queued lesson quiz or Daily Challenge that the server refused, if any. */
 export function useRefusedAttempt(): RefusedAttempt | undefined {
   const { syncQueue } = useSession();
   const { data: writes } = useLocalQuery({
     queryKey: ['queuedAttempts'],
-    queryFn: () => syncQueue.list(attemptOperation),
-    sources: [getQueuePath(attemptOperation)],
+    queryFn: async () => [
+      ...(await syncQueue.list(attemptOperation)),
+      ...(await syncQueue.list(challengeOperation)),
+    ],
+    sources: [getQueuePath(attemptOperation), getQueuePath(challengeOperation)],
   });
-  const retry = useMutation({
-    mutationFn: (clientId: string) => syncQueue.retry(attemptOperation, clientId),
-  });
-  const remove = useMutation({
-    mutationFn: (clientId: string) => syncQueue.remove(attemptOperation, clientId),
-  });
+  const { mutate } = useMutation({ mutationFn: (action: () => Promise<void>) => action() });
 
   const write = writes?.find(({ errorCode }) => errorCode);
   if (!write) return undefined;
+  const lessonId = 'attempt' in write.payload ? write.payload.attempt.lessonId : undefined;
+  const operation = lessonId ? attemptOperation : challengeOperation;
   return {
-    lessonId: write.payload.attempt.lessonId,
-    retry: () => retry.mutate(write.clientId),
-    remove: () => remove.mutate(write.clientId),
+    lessonId,
+    retry: () => mutate(() => syncQueue.retry(operation, write.clientId)),
+    remove: () => mutate(() => syncQueue.remove(operation, write.clientId)),
   };
 }

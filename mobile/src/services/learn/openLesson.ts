@@ -13,7 +13,7 @@ import { usagePeriods } from '../account/userCache';
 import { getTimeZone } from '../device/timeZone';
 import { callFunction } from '../firebase/callFunction';
 import type { Session } from '../session/session';
-import { PROGRESS_PARTITION_KEY } from './attemptOperation';
+import { flushProgress } from './flushProgress';
 import { type LessonRun, lessonRuns, lessons, localLessonStarts } from './lessonCache';
 
 export interface LessonLevel {
@@ -37,8 +37,7 @@ export function isResumable(run: LessonRun, level: number): boolean {
 
 async function downloadLesson(session: Session, { lessonId, level }: LessonLevel): Promise<void> {
   // The attempt that unlocks this lesson may still be queued.
-  const isFlushed = await session.syncQueue.flush(PROGRESS_PARTITION_KEY);
-  if (!isFlushed) throw new AppError('offline', `Attempts before lesson ${lessonId} are unsent`);
+  await flushProgress(session);
   const lesson = await callFunction(session.functions, startLessonCallable, {
     lessonId,
     level,

@@ -5,6 +5,7 @@ import { JourneyMap } from '@/components/learn/JourneyMap';
 import { LearnHeader } from '@/components/learn/LearnHeader';
 import { LessonSheet } from '@/components/learn/LessonSheet';
 import { RefusedAttemptNotice } from '@/components/learn/RefusedAttemptNotice';
+import { TodayTasks } from '@/components/learn/TodayTasks';
 import { Screen } from '@/components/ui/Screen';
 import { useCollapseOnScroll } from '@/hooks/app/useCollapseOnScroll';
 
@@ -26,6 +27,7 @@ export default function LearnScreen(): ReactNode {
     <Screen>
       <LearnHeader isCollapsed={isCollapsed} />
       <RefusedAttemptNotice />
+      <TodayTasks isCollapsed={isCollapsed} />
       <JourneyMap focusedLesson={linkedLesson} onSelectLesson={setTappedLessonId} {...scrollProps} />
       {selectedLesson && (
         <LessonSheet lesson={selectedLesson} onSelectLesson={setTappedLessonId} onClose={closeSheet} />

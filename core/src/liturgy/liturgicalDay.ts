@@ -1,0 +1,15 @@
+import { z } from 'zod/v3';
+import { emptySchema } from '../common/callable';
+import { daySchema } from '../common/schemas';
+
+export const liturgicalColorSchema = z.enum(['green', 'purple', 'white', 'red', 'rose', 'gold', 'black']);
+export type LiturgicalColor = z.infer<typeof liturgicalColorSchema>;
+
+export const liturgicalDaySchema = z.object({ day: daySchema, name: z.string(), color: liturgicalColorSchema });
+export type LiturgicalDay = z.infer<typeof liturgicalDaySchema>;
+
+export const getLiturgicalDaysCallable = {
+  name: 'getLiturgicalDays',
+  input: emptySchema,
+  output: z.array(liturgicalDaySchema),
+};

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ChallengeCard } from '../challenge/ChallengeCard';
+import { PracticeButton } from '../challenge/PracticeButton';
+import { Collapsible } from '../ui/Collapsible';
+
+export function TodayTasks({ isCollapsed }: { isCollapsed: boolean }): ReactNode {
+  return (
+    <Collapsible isCollapsed={isCollapsed}>
+      <View className="gap-2 px-5 pb-2 pt-3">
+        <View className="flex-row gap-2">
+          <View className="flex-1">
+            <ChallengeCard />
+          </View>
+          <PracticeButton />
+        </View>
+      </View>
+    </Collapsible>
+  );
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { emptySchema } from '../common/callable';
 import { idSchema, timeZoneSchema } from '../common/schemas';
 import { answersSchema } from './grading';
 import { learnerSchema } from './learner';
@@ -28,4 +29,12 @@ export const submitAttemptCallable = {
   name: 'submitAttempt',
   input: attemptSchema,
   output: learnerSchema,
+};
+
+export const reportMistakeCallable = {
+  name: 'reportMistake',
+  input: z
+    .object({ contentId: z.string().regex(/^[1-8]-[1-8]-[cq]\d{1,3}$/), reason: z.string().trim().min(1).max(600) })
+    .strict(),
+  output: emptySchema,
 };

@@ -1,2 +1,3 @@
+export { reportMistake } from './reportMistake';
 export { startLesson } from './startLesson';
 export { submitAttempt } from './submitAttempt';

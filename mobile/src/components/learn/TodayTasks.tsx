@@ -7,7 +7,7 @@ import { Collapsible } from '../ui/Collapsible';
 export function TodayTasks({ isCollapsed }: { isCollapsed: boolean }): ReactNode {
   return (
     <Collapsible isCollapsed={isCollapsed}>
-      <View className="gap-2 px-5 pb-2 pt-3">
+      <View className="gap-2 px-5 py-3">
         <View className="flex-row gap-2">
           <View className="flex-1">
             <ChallengeCard />

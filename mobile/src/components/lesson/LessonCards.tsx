@@ -1,5 +1,7 @@
 import { getLessonSummary } from '@ambo/core/learn/catalog';
+import { useRouter } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Feather from 'lucide-react-native/icons/feather';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -19,17 +21,25 @@ interface LessonCardsProps extends OpenedLesson {
 
 export function LessonCards({ lesson, run, onShowCard, onStartQuiz }: LessonCardsProps): ReactNode {
   const { t } = useTranslation();
+  const router = useRouter();
   const { title, chapterOrder } = getLessonSummary(lesson.id);
   const lastIndex = lesson.cards.length - 1;
   // A correction may have removed the card that the learner had reached.
   const cardIndex = Math.min(run.cardIndex, lastIndex);
   const card = lesson.cards[cardIndex];
+
+  /** Pushed, so that the lesson stays on the stack and its leave question is not asked. */
+  function askAngel(): void {
+    router.push({ pathname: '/angel', params: { lessonId: lesson.id, cardTitle: card?.title } });
+  }
+
   return (
     <Screen>
       <StepHeader stepIndex={cardIndex} stepCount={lesson.cards.length} />
       <ScrollView key={cardIndex} contentContainerClassName="gap-3 px-5 py-3">
         <SectionLabel>{t('lesson.heading', { title, level: run.level })}</SectionLabel>
         <Entrance>{card && <LessonCardView card={card} chapterOrder={chapterOrder} />}</Entrance>
+        <Button label={t('lesson.askAngel')} icon={Feather} variant="link" size="small" onPress={askAngel} />
         {run.level > 1 && cardIndex < lastIndex && (
           <Button label={t('lesson.skipToQuiz')} variant="link" size="small" onPress={onStartQuiz} />
         )}

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -16,7 +16,7 @@ const STATES = {
   incorrect: { className: 'border-danger bg-danger-muted', color: 'danger' },
 } as const;
 
-interface AnswerOptionProps {
+interface AnswerOptionProps extends Pick<ViewProps, 'onLayout'> {
   question: Question;
   option: string;
   selection: string[];
@@ -35,7 +35,7 @@ function getState({ question, option, selection, isChecked }: AnswerOptionProps)
 }
 
 export function AnswerOption(props: AnswerOptionProps): ReactNode {
-  const { question, option, selection, isChecked, onPress } = props;
+  const { question, option, selection, isChecked, onPress, onLayout } = props;
   const { t } = useTranslation();
   const state = getState(props);
   const position = selection.indexOf(option) + 1;
@@ -52,6 +52,7 @@ export function AnswerOption(props: AnswerOptionProps): ReactNode {
       }
       disabled={isChecked}
       onPress={onPress}
+      onLayout={onLayout}
       className={`min-h-14 max-w-full flex-row items-center gap-3 rounded-2xl border-2 border-b-4 px-4 py-3 ${STATES[state].className}`}
     >
       {allowsSeveral && (

@@ -4,6 +4,7 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { useRevealAnswer } from '@/hooks/quiz/useRevealAnswer';
 import { Button } from '../ui/Button';
 import { ScreenFooter } from '../ui/Screen';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -39,6 +40,7 @@ export function QuestionStep({
 }: QuestionStepProps): ReactNode {
   const { t } = useTranslation();
   const [selection, setSelection] = useState(checkedSelection ?? []);
+  const reveal = useRevealAnswer(checkedSelection !== undefined);
   const isComplete =
     question.type === 'order' ? selection.length === question.options.length : selection.length > 0;
   const isCorrect = gradeAnswer(question, selection);
@@ -58,7 +60,7 @@ export function QuestionStep({
 
   return (
     <>
-      <ScrollView contentContainerClassName="gap-3 px-5 py-3">
+      <ScrollView ref={reveal.scrollView} onLayout={reveal.onViewportLayout} contentContainerClassName="gap-3 px-5 py-3">
         <SectionLabel>{t(`quiz.instructions.${question.type}`)}</SectionLabel>
         <Text role="heading" {...promptStyle}>
           {textBeforeBlank}
@@ -69,7 +71,7 @@ export function QuestionStep({
           )}
           {textAfterBlank}
         </Text>
-        <View className={`gap-2.5 pt-2 ${question.type === 'blank' ? 'flex-row flex-wrap' : ''}`}>
+        <View onLayout={reveal.onOptionsLayout} className={`gap-2.5 pt-2 ${question.type === 'blank' ? 'flex-row flex-wrap' : ''}`}>
           {question.options.map((option) => (
             <AnswerOption
               key={option}
@@ -77,6 +79,7 @@ export function QuestionStep({
               option={option}
               selection={selection}
               isChecked={checkedSelection !== undefined}
+onLayout={question.answer.includes(option) ? reveal.onRightOptionLayout : undefined}
               onPress={() => {
                 void selectionAsync();
                 setSelection(toggleOption(question, selection, option));

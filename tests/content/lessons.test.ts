@@ -24,7 +24,9 @@ describe('the course', () => {
   });
 
   test('uses all five question types in each chapter', () => {
-    const typeCounts = CHAPTERS.map(({ order }) => countTypes(questions.filter(({ id }) => id.startsWith(`${order}-`))));
+    const typeCounts = CHAPTERS.map(({ order }) =>
+      countTypes(questions.filter(({ id }) => id.startsWith(`${order}-`))),
+    );
     expect(typeCounts).toEqual([5, 5, 5, 5, 5, 5, 5, 5]);
   });
 
@@ -39,7 +41,9 @@ describe('the course', () => {
 
   test('makes the right option the longest in at most 35% of single-choice questions', () => {
     const singles = filterByType('single');
-    const longestRight = singles.filter(({ options, answer }) => options.every((option) => option.length <= answer[0].length));
+    const longestRight = singles.filter(({ options, answer }) =>
+      options.every((option) => option.length <= answer[0].length),
+    );
     expect(longestRight.length / singles.length).toBeLessThanOrEqual(0.35);
   });
 
@@ -56,11 +60,23 @@ describe('each lesson', () => {
     ['has five or six cards', (lesson) => isBetween(lesson.cards.length, 5, 6)],
     ['begins with an opening card', (lesson) => lesson.cards[0].kind === 'opening'],
     ['ends with a practice card', (lesson) => lesson.cards.at(-1).kind === 'practice'],
-    ['has one Scripture card', (lesson) => lesson.cards.filter(({ kind }) => kind === 'scripture').length === 1],
-    ['has five questions at each level', (lesson) => LEVELS.every((level) => getLevelQuestions(lesson.questions, level).length === 5)],
-    ['uses three types or more at each level', (lesson) => LEVELS.every((level) => countTypes(getLevelQuestions(lesson.questions, level)) >= 3)],
+    [
+      'has one Scripture card',
+      (lesson) => lesson.cards.filter(({ kind }) => kind === 'scripture').length === 1,
+    ],
+    [
+      'has five questions at each level',
+      (lesson) => LEVELS.every((level) => getLevelQuestions(lesson.questions, level).length === 5),
+    ],
+    [
+      'uses three types or more at each level',
+      (lesson) => LEVELS.every((level) => countTypes(getLevelQuestions(lesson.questions, level)) >= 3),
+    ],
     ['uses four types or more', (lesson) => countTypes(lesson.questions) >= 4],
-    ['starts its question ids with its own id', (lesson) => lesson.questions.every(({ id }) => new RegExp(`^${lesson.id}-q\\d{1,3}$`).test(id))],
+    [
+      'starts its question ids with its own id',
+      (lesson) => lesson.questions.every(({ id }) => new RegExp(`^${lesson.id}-q\\d{1,3}$`).test(id)),
+    ],
   ])('%s', (_rule, isValid) => {
     expect(findViolations(lessons, isValid)).toEqual([]);
   });
@@ -69,8 +85,14 @@ describe('each lesson', () => {
 describe('each card', () => {
   test.each([
     ['has 50 to 90 words', ({ text }) => isBetween(text.trim().split(/\s+/).length, 50, 90)],
-    ['cites the Catechism if it teaches', ({ kind, catechism }) => kind !== 'teaching' || catechism.length > 0],
-    ['cites its passage if it retells Scripture', ({ kind, scripture }) => kind !== 'scripture' || scripture.length > 0],
+    [
+      'cites the Catechism if it teaches',
+      ({ kind, catechism }) => kind !== 'teaching' || catechism.length > 0,
+    ],
+    [
+      'cites its passage if it retells Scripture',
+      ({ kind, scripture }) => kind !== 'scripture' || scripture.length > 0,
+    ],
   ])('%s', (_rule, isValid) => {
     expect(findViolations(cards, isValid)).toEqual([]);
   });
@@ -79,20 +101,52 @@ describe('each card', () => {
 describe('each question', () => {
   test.each([
     ['has a reference', ({ catechism, scripture }) => catechism.length + scripture.length > 0],
-    ['repeats no option and no answer', ({ options, answer }) => [options, answer].flatMap(findDuplicates).length === 0],
-    ['takes its answer from its options', ({ options, answer }) => answer.every((option) => options.includes(option))],
-    ['has options that the server accepts in an answer', ({ id, options }) => answersSchema.safeParse({ [id]: options }).success],
-    ['has one blank if it is fill-the-blank, and otherwise none', ({ type, prompt }) => prompt.split(BLANK_MARKER).length === (type === 'blank' ? 2 : 1)],
+    [
+      'repeats no option and no answer',
+      ({ options, answer }) => [options, answer].flatMap(findDuplicates).length === 0,
+    ],
+    [
+      'takes its answer from its options',
+      ({ options, answer }) => answer.every((option) => options.includes(option)),
+    ],
+    [
+      'has options that the server accepts in an answer',
+      ({ id, options }) => answersSchema.safeParse({ [id]: options }).success,
+    ],
+    [
+      'has one blank if it is fill-the-blank, and otherwise none',
+      ({ type, prompt }) => prompt.split(BLANK_MARKER).length === (type === 'blank' ? 2 : 1),
+    ],
   ])('%s', (_rule, isValid) => {
     expect(findViolations(questions, isValid)).toEqual([]);
   });
 
   test.each([
-    ['single', 'one answer among four options', ({ options, answer }) => options.length === 4 && answer.length === 1],
-    ['blank', 'one answer among four words', ({ options, answer }) => options.length === 4 && answer.length === 1],
-    ['multi', 'several answers and a wrong option', ({ options, answer }) => isBetween(answer.length, 2, options.length - 1)],
-    ['truefalse', 'the options True and False', ({ options, answer }) => options.join() === 'True,False' && answer.length === 1],
-    ['order', 'three options or more, all in its answer', ({ options, answer }) => options.length >= 3 && answer.length === options.length],
+    [
+      'single',
+      'one answer among four options',
+      ({ options, answer }) => options.length === 4 && answer.length === 1,
+    ],
+    [
+      'blank',
+      'one answer among four words',
+      ({ options, answer }) => options.length === 4 && answer.length === 1,
+    ],
+    [
+      'multi',
+      'several answers and a wrong option',
+      ({ options, answer }) => isBetween(answer.length, 2, options.length - 1),
+    ],
+    [
+      'truefalse',
+      'the options True and False',
+      ({ options, answer }) => options.join() === 'True,False' && answer.length === 1,
+    ],
+    [
+      'order',
+      'three options or more, all in its answer',
+      ({ options, answer }) => options.length >= 3 && answer.length === options.length,
+    ],
   ])('of type %s has %s', (type, _rule, isValid) => {
     expect(findViolations(filterByType(type), isValid)).toEqual([]);
   });

@@ -6,12 +6,17 @@ import { findDuplicates, findViolations, referenceEntries, referenceFiles } from
 test('each lesson has one reference file, whose entries name that lesson', () => {
   expect(readdirSync('content/reference')).toHaveLength(64);
   expect(
-    findViolations(referenceFiles, ({ id, entries }) => entries.length > 0 && entries.every(({ lessonId }) => lessonId === id)),
+    findViolations(
+      referenceFiles,
+      ({ id, entries }) => entries.length > 0 && entries.every(({ lessonId }) => lessonId === id),
+    ),
   ).toEqual([]);
 });
 
 test('each entry matches the schema', () => {
-  expect(findViolations(referenceEntries, (entry) => referenceEntrySchema.safeParse(entry).success)).toEqual([]);
+  expect(findViolations(referenceEntries, (entry) => referenceEntrySchema.safeParse(entry).success)).toEqual(
+    [],
+  );
 });
 
 test('no entry repeats an id', () => {
@@ -23,6 +28,8 @@ test('each entry cites the Catechism', () => {
 });
 
 test('the entries cite at least 80% of the 2,865 paragraphs', () => {
-  const paragraphs = new Set(referenceEntries.flatMap(({ catechism }) => catechism.flatMap(expandCatechismCitation)));
+  const paragraphs = new Set(
+    referenceEntries.flatMap(({ catechism }) => catechism.flatMap(expandCatechismCitation)),
+  );
   expect(paragraphs.size).toBeGreaterThanOrEqual(2292);
 });

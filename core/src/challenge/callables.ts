@@ -30,4 +30,8 @@ export const startPracticeCallable = {
   output: z.object({ questions: z.array(questionSchema) }),
 };
 
-export const submitPracticeCallable = { name: 'submitPractice', input: submissionSchema, output: emptySchema };
+export const submitPracticeCallable = {
+  name: 'submitPractice',
+  input: submissionSchema,
+  output: emptySchema,
+};

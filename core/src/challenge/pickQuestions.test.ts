@@ -14,7 +14,9 @@ function pickChallenge(masteryByLessonId, missedDays = {}) {
 test('any one completed lesson fills a challenge of three types or more', () => {
   for (const { id } of LESSONS) {
     const picked = pickChallenge({ [id]: 1 });
-    expect(picked.map((question) => `${question.id.slice(0, 3)} ${question.level}`)).toEqual(Array(5).fill(`${id} 1`));
+    expect(picked.map((question) => `${question.id.slice(0, 3)} ${question.level}`)).toEqual(
+      Array(5).fill(`${id} 1`),
+    );
     expect(new Set(picked.map(({ type }) => type)).size).toBeGreaterThanOrEqual(3);
   }
 });

@@ -34,7 +34,10 @@ export const submitAttemptCallable = {
 export const reportMistakeCallable = {
   name: 'reportMistake',
   input: z
-    .object({ contentId: z.string().regex(/^[1-8]-[1-8]-[cq]\d{1,3}$/), reason: z.string().trim().min(1).max(600) })
+    .object({
+      contentId: z.string().regex(/^[1-8]-[1-8]-[cq]\d{1,3}$/),
+      reason: z.string().trim().min(1).max(600),
+    })
     .strict(),
   output: emptySchema,
 };

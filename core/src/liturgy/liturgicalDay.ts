@@ -5,7 +5,11 @@ import { daySchema } from '../common/schemas';
 export const liturgicalColorSchema = z.enum(['green', 'purple', 'white', 'red', 'rose', 'gold', 'black']);
 export type LiturgicalColor = z.infer<typeof liturgicalColorSchema>;
 
-export const liturgicalDaySchema = z.object({ day: daySchema, name: z.string(), color: liturgicalColorSchema });
+export const liturgicalDaySchema = z.object({
+  day: daySchema,
+  name: z.string(),
+  color: liturgicalColorSchema,
+});
 export type LiturgicalDay = z.infer<typeof liturgicalDaySchema>;
 
 export const getLiturgicalDaysCallable = {

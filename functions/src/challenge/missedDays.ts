@@ -11,6 +11,10 @@ export async function readMissedDays(transaction: Transaction, context: UserCont
   return missedDaysSchema.parse(snapshot.get('missedDays') ?? {});
 }
 
-export function writeMissedDays(transaction: Transaction, context: UserContext, missedDays: MissedDays): void {
+export function writeMissedDays(
+  transaction: Transaction,
+  context: UserContext,
+  missedDays: MissedDays,
+): void {
   transaction.set(getMissedDaysReference(context), { userId: context.uid, missedDays });
 }

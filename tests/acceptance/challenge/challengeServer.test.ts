@@ -1,6 +1,11 @@
 import { submitChallengeCallable, startChallengeCallable } from '@ambo/core/challenge/callables';
 import { doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
-import { startChallenge, startPractice, submitChallenge, submitPractice } from '../../../functions/src/challenge';
+import {
+  startChallenge,
+  startPractice,
+  submitChallenge,
+  submitPractice,
+} from '../../../functions/src/challenge';
 import { startLesson, submitAttempt } from '../../../functions/src/learn';
 import { completeLessons, createAccount, PLUS, writeUser } from '../../support/accounts';
 import { getFirestoreAs, readCollection, readDocument } from '../../support/database';
@@ -61,7 +66,12 @@ describe('the Daily Challenge', () => {
   test('awards once for two submissions at the same time', async () => {
     const account = await createAccount(completeLessons(1));
     const { challengeDay, questions } = await account.call(startChallengeCallable, { timeZone: 'UTC' });
-    const submission = { challengeDay, answers: createAnswers(questions), completedAt: Date.now(), timeZone: 'UTC' };
+    const submission = {
+      challengeDay,
+      answers: createAnswers(questions),
+      completedAt: Date.now(),
+      timeZone: 'UTC',
+    };
 
     await Promise.all([1, 2].map(() => account.call(submitChallengeCallable, submission)));
 
@@ -96,7 +106,9 @@ describe('the Daily Challenge', () => {
     await submit(MONDAY, await start(MONDAY, 'Pacific/Honolulu'), { timeZone: 'Pacific/Honolulu' });
 
     const timeZone = 'Pacific/Auckland';
-    expect(await submit(TUESDAY, await start(TUESDAY, timeZone), { timeZone })).toMatchObject({ streakCount: 3 });
+    expect(await submit(TUESDAY, await start(TUESDAY, timeZone), { timeZone })).toMatchObject({
+      streakCount: 3,
+    });
   });
 
   test.each([
@@ -120,9 +132,15 @@ describe('the Daily Challenge', () => {
   });
 
   test.each([
-    ['write a result', (db, uid) => setDoc(doc(db, `users/${uid}/dailyChallengeResults/2026-03-09`), { score: 100 })],
+    [
+      'write a result',
+      (db, uid) => setDoc(doc(db, `users/${uid}/dailyChallengeResults/2026-03-09`), { score: 100 }),
+    ],
     ['clear its scores', (db, uid) => updateDoc(doc(db, `users/${uid}`), { challengeScoreByDay: { x: 1 } })],
-    ['write its questions', (db, uid) => setDoc(doc(db, `users/${uid}/dailyChallenges/2026-03-09`), { questions: [] })],
+    [
+      'write its questions',
+      (db, uid) => setDoc(doc(db, `users/${uid}/dailyChallenges/2026-03-09`), { questions: [] }),
+    ],
     ['read the missed questions', (db, uid) => getDoc(doc(db, `users/${uid}/missedQuestions/all`))],
   ])('does not let a client %s', async (_action, request) => {
     const { uid } = await createLearner();

@@ -1,4 +1,8 @@
-import { reportMistakeCallable, startLessonCallable, submitAttemptCallable } from '@ambo/core/learn/callables';
+import {
+  reportMistakeCallable,
+  startLessonCallable,
+  submitAttemptCallable,
+} from '@ambo/core/learn/callables';
 import { LESSONS } from '@ambo/core/learn/catalog';
 import { startLesson, submitAttempt } from '../../../functions/src/learn';
 import { createAccount, PLUS } from '../../support/accounts';
@@ -50,7 +54,9 @@ describe('a report of a mistake', () => {
     await account.call(reportMistakeCallable, { contentId, reason: 'A typo' });
 
     const reports = (await readCollection('reports')).filter(({ reporterId }) => reporterId === account.uid);
-    expect(reports).toMatchObject([{ kind: 'content', subjectId: contentId, text, reason: 'A typo', status: 'open' }]);
+    expect(reports).toMatchObject([
+      { kind: 'content', subjectId: contentId, text, reason: 'A typo', status: 'open' },
+    ]);
   });
 
   test.each([
@@ -58,6 +64,8 @@ describe('a report of a mistake', () => {
     ['9-1-c1', 'invalid-input'],
   ])('in %s is refused as %s', async (contentId, code) => {
     const account = await createAccount();
-    await expect(account.call(reportMistakeCallable, { contentId, reason: 'A typo' })).rejects.toMatchObject({ code });
+    await expect(account.call(reportMistakeCallable, { contentId, reason: 'A typo' })).rejects.toMatchObject({
+      code,
+    });
   });
 });

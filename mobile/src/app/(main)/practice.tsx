@@ -6,5 +6,7 @@ import { useTier } from '@/hooks/account/useUser';
 export default function PracticeScreen(): ReactNode {
   const [roundIndex, setRoundIndex] = useState(0);
   if (useTier() !== 'plus') return <Redirect href="/paywall?reason=practice" />;
-  return <PracticeRound key={roundIndex} roundIndex={roundIndex} onRepeat={() => setRoundIndex(roundIndex + 1)} />;
+  return (
+    <PracticeRound key={roundIndex} roundIndex={roundIndex} onRepeat={() => setRoundIndex(roundIndex + 1)} />
+  );
 }

@@ -4,5 +4,7 @@ import { Quiz } from '../quiz/Quiz';
 
 export function ChallengeQuiz({ run }: { run: ChallengeRun }): ReactNode {
   const { saveAnswers, finish } = useChallengeActions(run);
-  return <Quiz questions={run.questions} initialAnswers={run.answers} onAnswer={saveAnswers} onFinish={finish} />;
+  return (
+    <Quiz questions={run.questions} initialAnswers={run.answers} onAnswer={saveAnswers} onFinish={finish} />
+  );
 }

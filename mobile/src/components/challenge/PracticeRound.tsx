@@ -13,7 +13,13 @@ import { Button } from '../ui/Button';
 import { GradientScreen } from '../ui/GradientScreen';
 import { NoQuiz } from './NoQuiz';
 
-export function PracticeRound({ roundIndex, onRepeat }: { roundIndex: number; onRepeat: () => void }): ReactNode {
+export function PracticeRound({
+  roundIndex,
+  onRepeat,
+}: {
+  roundIndex: number;
+  onRepeat: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const query = usePracticeQuestions(roundIndex);

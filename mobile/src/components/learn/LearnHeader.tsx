@@ -30,7 +30,7 @@ export function LearnHeader({ isCollapsed }: { isCollapsed: boolean }): ReactNod
     <GradientHeader className="px-5 pb-4">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-<LiturgicalDayLabel />
+          <LiturgicalDayLabel />
           <Text role="heading" variant="display" color="onDark" maxScale={MAX_BAR_TEXT_SCALE}>
             {t('learn.title')}
           </Text>
@@ -43,7 +43,12 @@ export function LearnHeader({ isCollapsed }: { isCollapsed: boolean }): ReactNod
         <View className="pt-3">
           <StatsStrip
             stats={[
-              { icon: Flame, value: getCurrentStreak(user, today), label: t('learn.stats.streak'), onPress: () => setIsStreakOpen(true) },
+              {
+                icon: Flame,
+                value: getCurrentStreak(user, today),
+                label: t('learn.stats.streak'),
+                onPress: () => setIsStreakOpen(true),
+              },
               { icon: Coins, value: user.talents, label: t('learn.stats.talents') },
               {
                 icon: BookOpen,
@@ -55,7 +60,7 @@ export function LearnHeader({ isCollapsed }: { isCollapsed: boolean }): ReactNod
         </View>
       </Collapsible>
       {isWindowOpen && <RoseWindowSheet onClose={() => setIsWindowOpen(false)} />}
-{isStreakOpen && <StreakSheet onClose={() => setIsStreakOpen(false)} />}
+      {isStreakOpen && <StreakSheet onClose={() => setIsStreakOpen(false)} />}
     </GradientHeader>
   );
 }

@@ -11,7 +11,9 @@ export function RefusedAttemptNotice(): ReactNode {
   const { t } = useTranslation();
   const attempt = useRefusedAttempt();
   if (!attempt) return null;
-  const message = attempt.lessonId ? t('learn.attemptRefused', { title: getLessonSummary(attempt.lessonId).title }) : t('challenge.notSaved');
+  const message = attempt.lessonId
+    ? t('learn.attemptRefused', { title: getLessonSummary(attempt.lessonId).title })
+    : t('challenge.notSaved');
   return (
     <View className="px-5 pt-3">
       <Notice icon={CircleAlert} tone="danger" message={message}>

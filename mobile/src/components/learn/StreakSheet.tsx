@@ -20,7 +20,15 @@ import { Text } from '../ui/Text';
 
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
-function StreakDay({ day, isActive, isToday }: { day: string; isActive: boolean; isToday: boolean }): ReactNode {
+function StreakDay({
+  day,
+  isActive,
+  isToday,
+}: {
+  day: string;
+  isActive: boolean;
+  isToday: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const date = parseISO(day);
   const weekday = isToday ? t('learn.streak.today') : format(date, 'EEEE');
@@ -34,7 +42,9 @@ function StreakDay({ day, isActive, isToday }: { day: string; isActive: boolean;
       <Text variant="captionStrong" color={isToday ? 'text' : 'textMuted'} maxScale={MAX_BAR_TEXT_SCALE}>
         {format(date, 'EEEEE')}
       </Text>
-      <View className={`size-8 items-center justify-center rounded-full ${isActive ? 'bg-accent' : inactiveClassName}`}>
+      <View
+        className={`size-8 items-center justify-center rounded-full ${isActive ? 'bg-accent' : inactiveClassName}`}
+      >
         {isActive && <Icon icon={Flame} color="onAccent" size={18} />}
       </View>
     </View>
@@ -72,7 +82,11 @@ export function StreakSheet({ onClose }: { onClose: () => void }): ReactNode {
           title={t('learn.streak.longest')}
           value={t('learn.streak.days', { count: getLongestStreak(user) })}
         />
-        <ListRow icon={CalendarCheck} title={t('learn.streak.total')} value={String(user.activeDates.length)} />
+        <ListRow
+          icon={CalendarCheck}
+          title={t('learn.streak.total')}
+          value={String(user.activeDates.length)}
+        />
       </ListGroup>
     </Sheet>
   );

@@ -78,36 +78,40 @@ export function LessonResults({ run, quiz, result, onRetry, onReview }: LessonRe
   );
 
   return (
-<>
-    <GradientScreen footer={outcome === 'failed' ? failedActions : passedActions}>
-      {outcome !== 'failed' && (
-        <Glow size={WINDOW_SIZE}>
-          <RoseWindow
-            size={WINDOW_SIZE}
-            masteryByLessonId={user.masteryByLessonId}
-            highlightedIndex={outcome === 'replayed' ? undefined : index}
-          />
-        </Glow>
-      )}
-      <Stars mastery={mastery} size={36} isOnDark />
-      <ResultSummary
-        title={milestone ? t(`lesson.milestones.${milestone}.title`, { order: chapterOrder }) : outcomeTitle}
-        message={milestone ? outcomeTitle : t(`lesson.results.${outcome}.message`)}
-        score={result.score}
-        talentsEarned={result.talentsEarned}
-      />
-      {milestone && <MilestoneCard milestone={milestone} chapterOrder={chapterOrder} />}
-      {hasUnlockedLesson && (
-        <View className="flex-row items-center gap-2">
-          <Icon icon={LockOpen} color="onDarkAccent" size={18} />
-          <Text color="onDarkAccent" className="shrink">
-            {t('lesson.results.unlocked', { title: currentLesson.title })}
-          </Text>
-        </View>
-      )}
-      <MissedQuestions questions={quiz.questions.filter(({ id }) => result.missedQuestionIds.includes(id))} />
-    </GradientScreen>
-{milestone && <Confetti />}
-</>
+    <>
+      <GradientScreen footer={outcome === 'failed' ? failedActions : passedActions}>
+        {outcome !== 'failed' && (
+          <Glow size={WINDOW_SIZE}>
+            <RoseWindow
+              size={WINDOW_SIZE}
+              masteryByLessonId={user.masteryByLessonId}
+              highlightedIndex={outcome === 'replayed' ? undefined : index}
+            />
+          </Glow>
+        )}
+        <Stars mastery={mastery} size={36} isOnDark />
+        <ResultSummary
+          title={
+            milestone ? t(`lesson.milestones.${milestone}.title`, { order: chapterOrder }) : outcomeTitle
+          }
+          message={milestone ? outcomeTitle : t(`lesson.results.${outcome}.message`)}
+          score={result.score}
+          talentsEarned={result.talentsEarned}
+        />
+        {milestone && <MilestoneCard milestone={milestone} chapterOrder={chapterOrder} />}
+        {hasUnlockedLesson && (
+          <View className="flex-row items-center gap-2">
+            <Icon icon={LockOpen} color="onDarkAccent" size={18} />
+            <Text color="onDarkAccent" className="shrink">
+              {t('lesson.results.unlocked', { title: currentLesson.title })}
+            </Text>
+          </View>
+        )}
+        <MissedQuestions
+          questions={quiz.questions.filter(({ id }) => result.missedQuestionIds.includes(id))}
+        />
+      </GradientScreen>
+      {milestone && <Confetti />}
+    </>
   );
 }

@@ -60,7 +60,11 @@ export function QuestionStep({
 
   return (
     <>
-      <ScrollView ref={reveal.scrollView} onLayout={reveal.onViewportLayout} contentContainerClassName="gap-3 px-5 py-3">
+      <ScrollView
+        ref={reveal.scrollView}
+        onLayout={reveal.onViewportLayout}
+        contentContainerClassName="gap-3 px-5 py-3"
+      >
         <SectionLabel>{t(`quiz.instructions.${question.type}`)}</SectionLabel>
         <Text role="heading" {...promptStyle}>
           {textBeforeBlank}
@@ -71,7 +75,10 @@ export function QuestionStep({
           )}
           {textAfterBlank}
         </Text>
-        <View onLayout={reveal.onOptionsLayout} className={`gap-2.5 pt-2 ${question.type === 'blank' ? 'flex-row flex-wrap' : ''}`}>
+        <View
+          onLayout={reveal.onOptionsLayout}
+          className={`gap-2.5 pt-2 ${question.type === 'blank' ? 'flex-row flex-wrap' : ''}`}
+        >
           {question.options.map((option) => (
             <AnswerOption
               key={option}
@@ -79,7 +86,7 @@ export function QuestionStep({
               option={option}
               selection={selection}
               isChecked={checkedSelection !== undefined}
-onLayout={question.answer.includes(option) ? reveal.onRightOptionLayout : undefined}
+              onLayout={question.answer.includes(option) ? reveal.onRightOptionLayout : undefined}
               onPress={() => {
                 void selectionAsync();
                 setSelection(toggleOption(question, selection, option));

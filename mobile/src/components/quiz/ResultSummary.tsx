@@ -18,16 +18,16 @@ interface ResultSummaryProps {
 }
 
 export function ResultHeading({ title, message }: Pick<ResultSummaryProps, 'title' | 'message'>): ReactNode {
- return (
-      <View className="items-center gap-1">
-        <Text role="heading" variant="display" color="onDark" maxScale={1.3} className="text-center">
-          {title}
-        </Text>
-        <Text color="onDarkMuted" className="text-center">
-          {message}
-        </Text>
-      </View>
-);
+  return (
+    <View className="items-center gap-1">
+      <Text role="heading" variant="display" color="onDark" maxScale={1.3} className="text-center">
+        {title}
+      </Text>
+      <Text color="onDarkMuted" className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
 }
 
 export function ResultSummary({ title, message, score, talentsEarned }: ResultSummaryProps): ReactNode {

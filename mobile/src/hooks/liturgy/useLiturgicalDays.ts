@@ -1,6 +1,10 @@
 import type { LiturgicalDay } from '@ambo/core/liturgy/liturgicalDay';
 import { useQuery } from '@tanstack/react-query';
-import { downloadLiturgicalDays, liturgicalDays, readLiturgicalDays } from '@/services/liturgy/liturgicalDays';
+import {
+  downloadLiturgicalDays,
+  liturgicalDays,
+  readLiturgicalDays,
+} from '@/services/liturgy/liturgicalDays';
 import { useLocalQuery } from '../app/useLocalQuery';
 import { useSession } from '../app/useSession';
 

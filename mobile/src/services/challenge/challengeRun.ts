@@ -28,7 +28,9 @@ export const challengeRuns: CacheCollection<ChallengeRun> = {
 /** Fetches the day's questions and stores them in place of any earlier day's. */
 export async function downloadChallenge(session: Session, openedDay: string): Promise<ChallengeRun> {
   await flushProgress(session);
-  const challenge = await callFunction(session.functions, startChallengeCallable, { timeZone: getTimeZone() });
+  const challenge = await callFunction(session.functions, startChallengeCallable, {
+    timeZone: getTimeZone(),
+  });
   const run = { ...challenge, clientId: randomUUID(), openedDay, answers: {} };
   await session.cache.replace(challengeRuns, [run]);
   return run;

@@ -1,6 +1,6 @@
 import type { User } from '@ambo/core/account/user';
 import { AppError } from '@ambo/core/common/errors';
-import type { QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { requireUser } from '../account/requireUser';
 import { findUnusedInviteCode } from '../groups/generateInviteCode';
 import type { UserContext } from '../runtime/definitions';
@@ -9,21 +9,23 @@ import { parseVisibleUser } from './friendships';
 
 const LOOKUP_RATE_LIMIT = { action: 'lookUpFriendCode', maxPerDay: 200 };
 
+function getOwnCodeReference({ db, uid }: UserContext): DocumentReference {
+  return db.doc(`users/${uid}/friendCode/current`);
+}
+
 export async function findOwnCode(
   transaction: Transaction,
-  { db, uid }: UserContext,
-): Promise<QueryDocumentSnapshot | undefined> {
-  const { docs } = await transaction.get(db.collection('friendCodes').where('userId', '==', uid).limit(1));
-  return docs[0];
+  context: UserContext,
+): Promise<string | undefined> {
+  return (await transaction.get(getOwnCodeReference(context))).get('code');
 }
 
 /** Reads and then writes, so call it after the transaction's other reads and before its writes. */
-export async function createOwnCode(
-  transaction: Transaction,
-  { db, uid, now }: UserContext,
-): Promise<string> {
+export async function createOwnCode(transaction: Transaction, context: UserContext): Promise<string> {
+  const { db, uid, now } = context;
   const code = await findUnusedInviteCode(transaction, db.collection('friendCodes'));
   transaction.create(db.doc(`friendCodes/${code}`), { userId: uid, createdAt: now });
+  transaction.set(getOwnCodeReference(context), { userId: uid, code });
   return code;
 }
 

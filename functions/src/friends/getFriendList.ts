@@ -10,8 +10,7 @@ export const getFriendList = defineCallable(getFriendListCallable, async (contex
   const { blockedUserIds } = requireUser(await db.doc(`users/${uid}`).get());
   const [code, friendships] = await Promise.all([
     db.runTransaction(
-      async (transaction) =>
-        (await findOwnCode(transaction, context))?.id ?? createOwnCode(transaction, context),
+      async (transaction) => (await findOwnCode(transaction, context)) ?? createOwnCode(transaction, context),
     ),
     queryFriendships(db, uid).get(),
   ]);

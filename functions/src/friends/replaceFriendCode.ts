@@ -14,7 +14,7 @@ export const replaceFriendCode = defineCallable(replaceFriendCodeCallable, (cont
     const code = await createOwnCode(transaction, context);
 
     countUse();
-    if (previousCode) transaction.delete(previousCode.ref);
+    if (previousCode) transaction.delete(context.db.doc(`friendCodes/${previousCode}`));
     return { code };
   }),
 );

@@ -19,6 +19,10 @@ service cloud.firestore {
       return value is string && value.size() <= maxSize;
     }
 
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
     match /users/{uid} {
       function hasValidPreferences(user) {
         return user.theme in ['system', 'light', 'dark']
@@ -39,6 +43,18 @@ service cloud.firestore {
       match /{collectionId}/{documentId} {
         allow read: if isUser(uid)
           && collectionId in ['lessonProgress', 'dailyChallengeResults', 'usagePeriods', 'angelMessages'];
+      }
+
+      match /readStates/{groupId} {
+        function isValidReadState(readState) {
+          return readState.keys().hasOnly(['userId', 'groupId', 'lastReadAt'])
+            && readState.userId == uid
+            && readState.groupId == groupId
+            && readState.lastReadAt is timestamp;
+        }
+
+        allow get: if isUser(uid);
+        allow create, update: if isUser(uid) && isValidReadState(request.resource.data);
       }
     }
 
@@ -73,6 +89,49 @@ service cloud.firestore {
 
       match /requestNotes/{uid} {
         allow read: if isLeader();
+      }
+
+      match /messages/{messageId} {
+        function isValidNewMessage(message) {
+          return message.keys().hasOnly(
+              ['groupId', 'senderId', 'clientId', 'text', 'replyToId', 'reactions', 'status', 'createdAt'])
+            && message.groupId == groupId
+            && message.senderId == request.auth.uid
+            && isId(message.clientId)
+            && isTextUpTo(message.text, 2000)
+            && message.text.trim() != ''
+            && (message.replyToId == null || isId(message.replyToId))
+            && message.reactions == {}
+            && message.status == 'sent'
+            && message.createdAt == request.time;
+        }
+
+        function isDeletionBySender(message) {
+          return isUser(resource.data.senderId)
+            && message.diff(resource.data).affectedKeys().hasOnly(['text', 'status', 'deletedBy'])
+            && message.text == ''
+            && message.status == 'deleted'
+            && message.deletedBy == 'sender';
+        }
+
+        allow read: if isMember();
+        // Callables accept only such ids, so any other id would put a message beyond moderation.
+        allow create: if isMember() && isId(messageId) && isValidNewMessage(request.resource.data);
+        allow update: if isMember() && isDeletionBySender(request.resource.data);
+
+        match /reactions/{uid} {
+          function isValidReaction(reaction) {
+            return reaction.keys().hasOnly(['userId', 'emoji'])
+              && reaction.userId == uid
+              && reaction.emoji in ['🙏', '❤️', '👍', '😂', '😮', '😢', null];
+          }
+
+          allow get: if isUser(uid) && isMember();
+          allow create, update: if isUser(uid)
+            && isMember()
+            && isValidReaction(request.resource.data)
+            && exists(/databases/$(database)/documents/groups/$(groupId)/messages/$(messageId));
+        }
       }
 
       match /announcements/{announcementId} {

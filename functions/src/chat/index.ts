@@ -1,1 +1,3 @@
-export {};
+export { copyReaction } from './copyReaction';
+export { filterMessage } from './filterMessage';
+export { removeMessage } from './removeMessage';

@@ -12,6 +12,9 @@ export interface NewReport {
   text: string;
   /** What the reporter says is wrong. */
   reason: string;
+  /** The reporter's own words. */
+  note?: string;
+  /** Also shows the report to that group's leaders. */
   groupId?: string;
   reportedUserId?: string;
 }
@@ -20,11 +23,13 @@ export interface NewReport {
 export async function storeReport(context: UserContext, report: NewReport): Promise<void> {
   await consumeRateLimit(context, REPORT_LIMIT);
   const { id } = await context.db.collection('reports').add({
+    note: '',
     groupId: null,
     reportedUserId: null,
     ...report,
     reporterId: context.uid,
     status: 'open',
+    isOpenForLeaders: report.groupId !== undefined,
     createdAt: context.now,
   });
   logger.warn('New report', { alert: 'report', reportId: id, kind: report.kind });

@@ -1,17 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AppState } from 'react-native';
 import type { Session } from '../session/session';
+import { restartNetwork } from './firestoreRecovery';
 
 /** Reports whether the phone has a network link, at once and after each change. */
 export function subscribeToConnectivity(onChange: (isOnline: boolean) => void): () => void {
   return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
 }
 
-/** Firestore backs off for up to a minute after an outage. Restarting its network ends the wait. */
 async function resumeSync({ firestore, syncQueue }: Session): Promise<void> {
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
+  await restartNetwork(firestore);
   await syncQueue.flush();
 }
 

@@ -1,0 +1,31 @@
+import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher } from 'obscenity';
+
+/** Entries of the library's list that Scripture, moral theology or ordinary names need. */
+const ALLOWED_WORDS = [
+  ...['ass', 'bastard', 'cock', 'cum', 'piss', 'prick', 'tit', 'whore'],
+  ...['anal', 'anus', 'bestiality', 'ejaculate', 'fellatio', 'incest', 'masturbate', 'orgasm', 'orgy'],
+  ...['penis', 'porn', 'rape', 'semen', 'sex', 'vagina'],
+  ...['dick', 'hooker', 'negro', 'scat'],
+];
+
+/** Harmless words that contain a listed pattern. */
+const ALLOWED_TERMS = [
+  ...['fagan', 'fagin', 'fagioli', 'fukushima', 'fukuoka', 'fu jen', 'fu shen', 'shittim', 'shittah'],
+  ...['cushit', 'niggard', 'retardant', 'chink in', 'booby', 'van dyke'],
+];
+
+const { blacklistedTerms, whitelistedTerms = [] } = new DataSet<{ originalWord: string }>()
+  .addAll(englishDataset)
+  .removePhrasesIf(({ metadata }) => ALLOWED_WORDS.includes(metadata?.originalWord ?? ''))
+  .build();
+
+const matcher = new RegExpMatcher({
+  ...englishRecommendedTransformers,
+  blacklistedTerms,
+  whitelistedTerms: [...whitelistedTerms, ...ALLOWED_TERMS],
+});
+
+/** Whether `text` holds an English slur or obscenity, also in leetspeak or look-alike letters. */
+export function containsProfanity(text: string): boolean {
+  return matcher.hasMatch(text);
+}

@@ -13,7 +13,12 @@ interface ReportMemberSheetProps {
   onClose: () => void;
 }
 
-export function ReportMemberSheet({ groupId, userId, displayName, onClose }: ReportMemberSheetProps): ReactNode {
+export function ReportMemberSheet({
+  groupId,
+  userId,
+  displayName,
+  onClose,
+}: ReportMemberSheetProps): ReactNode {
   const { t } = useTranslation();
   const { functions } = useSession();
   return (

@@ -10,7 +10,10 @@ const messagePageSchema = z.object({ messages: z.array(messageSchema), hasOlderM
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
 /** The latest of a group's markers is the user's read position. */
-const readMarkerSchema = z.object({ source: z.enum(['membership', 'server', 'device']), lastReadAt: z.number() });
+const readMarkerSchema = z.object({
+  source: z.enum(['membership', 'server', 'device']),
+  lastReadAt: z.number(),
+});
 
 /** The number of messages between `lastReadAt` and the recent page. */
 const olderUnreadCountSchema = z.object({ lastReadAt: z.number(), count: z.number() });
@@ -35,7 +38,15 @@ function defineGroupCollection<Schema extends z.ZodTypeAny>(
 }
 
 export const getRecentPageCache = defineGroupCollection('recentPage', messagePageSchema);
-export const getReadMarkerCache = defineGroupCollection('readMarkers', readMarkerSchema, ({ source }) => source);
+export const getReadMarkerCache = defineGroupCollection(
+  'readMarkers',
+  readMarkerSchema,
+  ({ source }) => source,
+);
 export const getOlderUnreadCache = defineGroupCollection('olderUnreadCount', olderUnreadCountSchema);
 export const getDraftCache = defineGroupCollection('draft', draftSchema);
-export const getMemberNameCache = defineGroupCollection('memberNames', memberNameSchema, ({ userId }) => userId);
+export const getMemberNameCache = defineGroupCollection(
+  'memberNames',
+  memberNameSchema,
+  ({ userId }) => userId,
+);

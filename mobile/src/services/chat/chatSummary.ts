@@ -28,7 +28,9 @@ export function isUnread(message: Message, uid: string, lastReadAt: number): boo
 }
 
 export function getChatSummarySources(groupId: string): string[] {
-  return [getRecentPageCache, getReadMarkerCache, getOlderUnreadCache].map((getCache) => getCache(groupId).path);
+  return [getRecentPageCache, getReadMarkerCache, getOlderUnreadCache].map(
+    (getCache) => getCache(groupId).path,
+  );
 }
 
 export async function readChatSummary(
@@ -42,11 +44,18 @@ export async function readChatSummary(
   const messages = page?.messages.filter((message) => !isFromBlockedUser(message, blockedUserIds)) ?? [];
   const recentCount = messages.filter((message) => isUnread(message, session.uid, lastReadAt)).length;
   const olderCount = olderUnread?.lastReadAt === lastReadAt ? olderUnread.count : 0;
-  return { lastMessage: messages[0] ?? null, unreadCount: Math.min(recentCount + olderCount, MAX_UNREAD_COUNT) };
+  return {
+    lastMessage: messages[0] ?? null,
+    unreadCount: Math.min(recentCount + olderCount, MAX_UNREAD_COUNT),
+  };
 }
 
 /** Counts, on the server, the unread messages that are older than the recent `page`. */
-export async function refreshOlderUnreadCount(session: Session, groupId: string, page: MessagePage): Promise<void> {
+export async function refreshOlderUnreadCount(
+  session: Session,
+  groupId: string,
+  page: MessagePage,
+): Promise<void> {
   const oldestMessage = page.messages.at(-1);
   if (!page.hasOlderMessages || !oldestMessage) return;
   const lastReadAt = await readLastReadAt(session, groupId);

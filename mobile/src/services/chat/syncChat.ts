@@ -22,7 +22,10 @@ export function syncChat(session: Session, groupId: string, joinedAt: number): (
 
   async function handlePage(page: MessagePage): Promise<void> {
     latestPage = page;
-    await Promise.all([refreshUnreadCount(), ...page.messages.map(({ senderId }) => refreshSenderName(senderId))]);
+    await Promise.all([
+      refreshUnreadCount(),
+      ...page.messages.map(({ senderId }) => refreshSenderName(senderId)),
+    ]);
   }
 
   session.cache

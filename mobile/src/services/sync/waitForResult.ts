@@ -5,7 +5,10 @@ import type { Unsubscribe } from 'firebase/firestore';
  * listener does not fail while the SDK is still reconnecting.
  */
 export function waitForResult<Result>(
-  listen: (callbacks: { onChange: (result: Result) => void; onError: (error: unknown) => void }) => Unsubscribe,
+  listen: (callbacks: {
+    onChange: (result: Result) => void;
+    onError: (error: unknown) => void;
+  }) => Unsubscribe,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const unsubscribe = listen({

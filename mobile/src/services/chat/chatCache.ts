@@ -5,8 +5,13 @@ import type { CacheCollection } from '../storage/cache';
 /** The id of the only document in the `recentPage`, `olderUnreadCount` and `draft` collections. */
 export const SINGLETON_ID = 'current';
 
-/** `messages` are newest first. One document, so that a snapshot replaces the page atomically. */
-const messagePageSchema = z.object({ messages: z.array(messageSchema), hasOlderMessages: z.boolean() });
+/** Lists are newest first. One document, so that a snapshot replaces the page atomically. */
+const messagePageSchema = z.object({
+  messages: z.array(messageSchema),
+  /** Own messages that the server has accepted and that the listener has yet to deliver. */
+  acknowledgedMessages: z.array(messageSchema),
+  hasOlderMessages: z.boolean(),
+});
 export type MessagePage = z.infer<typeof messagePageSchema>;
 
 /** The latest of a group's markers is the user's read position. */

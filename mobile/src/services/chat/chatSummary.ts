@@ -68,6 +68,7 @@ export async function refreshOlderUnreadCount(
       getMessageCollection(session.firestore, groupId),
       where('createdAt', '>', convertToTimestamp(lastReadAt)),
       where('createdAt', '<', convertToTimestamp(oldestMessage.createdAt)),
+      where('senderId', '!=', session.uid),
       limit(MAX_UNREAD_COUNT),
     ),
   );

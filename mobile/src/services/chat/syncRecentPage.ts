@@ -17,17 +17,17 @@ function hasConfirmedChanges(snapshot: QuerySnapshot): boolean {
 
 async function storePage({ cache }: Session, groupId: string, snapshot: QuerySnapshot): Promise<MessagePage> {
   const unconfirmedIds = snapshot.docs.filter(isUnconfirmed).map(({ id }) => id);
+  const collection = getRecentPageCache(groupId);
+  const previousPage = unconfirmedIds.length > 0 ? await cache.get(collection, SINGLETON_ID) : null;
   const page = {
     messages: snapshot.docs
       .filter(({ id }) => !unconfirmedIds.includes(id))
       .map((document) => parseDocument(messageSchema, document)),
+    acknowledgedMessages:
+      previousPage?.acknowledgedMessages.filter(({ id }) => unconfirmedIds.includes(id)) ?? [],
     hasOlderMessages: snapshot.size === PAGE_SIZE,
   };
-  const collection = getRecentPageCache(groupId);
-  // An acknowledged message has left the queue, so it must stay here until the listener confirms it.
-  const previousPage = unconfirmedIds.length > 0 ? await cache.get(collection, SINGLETON_ID) : null;
-  const acknowledgedMessages = previousPage?.messages.filter(({ id }) => unconfirmedIds.includes(id)) ?? [];
-  await cache.put(collection, { ...page, messages: [...acknowledgedMessages, ...page.messages] });
+  await cache.put(collection, page);
   return page;
 }
 

@@ -1,6 +1,7 @@
 import type { FeedSource } from '../../functions/src/grow/feedSources';
-import type { BackendAddress } from '../backendAddress';
+import { type BackendAddress, getDevServerUrl } from '../backendAddress';
+import { SAMPLE_FEEDS } from '../server/feeds/sampleFeeds';
 
 export function createDevFeedSources(address: BackendAddress): FeedSource[] {
-  return [address];
+  return SAMPLE_FEEDS.map(({ name, slug }) => ({ name, url: `${getDevServerUrl(address)}/feeds/${slug}.xml` }));
 }

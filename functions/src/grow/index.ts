@@ -1,1 +1,1 @@
-export {};
+export { ingestFeeds } from './ingestFeeds';

@@ -1,0 +1,28 @@
+import type { NewsItem } from '@ambo/core/grow/items';
+import { useQuery } from '@tanstack/react-query';
+import { readNewsPage, readNewsSources } from '@/services/grow/readFeeds';
+import { useSession } from '../app/useSession';
+import { useIsScreenActive } from './useIsScreenActive';
+import { FEED_STALE_TIME_MS, type PagedFeed, usePagedFeed } from './usePagedFeed';
+
+/** A `source` of `null` selects every source. */
+export function useNews(source: string | null): PagedFeed<NewsItem> {
+  const { firestore } = useSession();
+  return usePagedFeed({
+    queryKey: ['news', source],
+    readPage: (cursor) => readNewsPage(firestore, source, cursor),
+  });
+}
+
+/** Waits for `hasNews`, so that an empty or failed read is not kept after the news recovers. */
+export function useNewsSources(hasNews: boolean): string[] {
+  const { firestore } = useSession();
+  const isScreenActive = useIsScreenActive();
+  const { data = [] } = useQuery({
+    queryKey: ['newsSources'],
+    queryFn: () => readNewsSources(firestore),
+    staleTime: FEED_STALE_TIME_MS,
+    enabled: hasNews && isScreenActive,
+  });
+  return data;
+}

@@ -3,5 +3,8 @@ import { type BackendAddress, getDevServerUrl } from '../backendAddress';
 import { SAMPLE_FEEDS } from '../server/feeds/sampleFeeds';
 
 export function createDevFeedSources(address: BackendAddress): FeedSource[] {
-  return SAMPLE_FEEDS.map(({ name, slug }) => ({ name, url: `${getDevServerUrl(address)}/feeds/${slug}.xml` }));
+  return SAMPLE_FEEDS.map(({ name, slug }) => ({
+    name,
+    url: `${getDevServerUrl(address)}/feeds/${slug}.xml`,
+  }));
 }

@@ -58,7 +58,10 @@ export async function launchWithFeeds(documents = {}) {
   const account = await createAccount();
 
   function connectFirestore(mockUserToken) {
-    const firestore = initializeFirestore(initializeApp({ projectId }, randomUUID()), TEST_FIRESTORE_SETTINGS);
+    const firestore = initializeFirestore(
+      initializeApp({ projectId }, randomUUID()),
+      TEST_FIRESTORE_SETTINGS,
+    );
     connectFirestoreEmulator(firestore, host, ports.firestore, { mockUserToken });
     addCleanup(() => deleteApp(firestore.app));
     return firestore;
@@ -88,7 +91,10 @@ export async function launchWithFeeds(documents = {}) {
   const { createServices } = phone;
   phone.createServices = async () => {
     const services = await createServices();
-    return { ...services, firebase: { ...services.firebase, firestore: connectFirestore({ sub: account.uid }) } };
+    return {
+      ...services,
+      firebase: { ...services.firebase, firestore: connectFirestore({ sub: account.uid }) },
+    };
   };
   await launchApp(phone);
   await press('Continue with Google');

@@ -76,7 +76,9 @@ test.each([
   const ingest = await createIngest();
   const bytes = Buffer.from(declaration + createRss(createRssItem({ title: 'Thérèse à Noël' })), 'latin1');
 
-  await ingest.run({ latin: (response) => response.writeHead(200, { 'content-type': contentType }).end(bytes) });
+  await ingest.run({
+    latin: (response) => response.writeHead(200, { 'content-type': contentType }).end(bytes),
+  });
 
   expect(await ingest.readTitles()).toEqual(['Thérèse à Noël']);
 });
@@ -132,16 +134,19 @@ test('updates a corrected headline', async () => {
   expect(await ingest.readTitles()).toEqual(['Lent']);
 });
 
-test.each(['', '2030-01-01', '2026-03-03T11:00:00Z'])('a story dated "%s" sinks below a later one', async (date) => {
-  const ingest = await createIngest();
-  const firstItem = createRssItem({ title: 'First', date });
-  await ingest.run({ news: createRss(firstItem) });
+test.each(['', '2030-01-01', '2026-03-03T11:00:00Z'])(
+  'a story dated "%s" sinks below a later one',
+  async (date) => {
+    const ingest = await createIngest();
+    const firstItem = createRssItem({ title: 'First', date });
+    await ingest.run({ news: createRss(firstItem) });
 
-  const laterItem = createRssItem({ title: 'Later', link: '/later', date: '2026-03-02T13:00:00Z' });
-  await ingest.run({ news: createRss(firstItem + laterItem) }, NEXT_DAY);
+    const laterItem = createRssItem({ title: 'Later', link: '/later', date: '2026-03-02T13:00:00Z' });
+    await ingest.run({ news: createRss(firstItem + laterItem) }, NEXT_DAY);
 
-  expect(await ingest.readTitles()).toEqual(['Later', 'First']);
-});
+    expect(await ingest.readTitles()).toEqual(['Later', 'First']);
+  },
+);
 
 test('prunes news and videos after 30 days, although their feeds still list them', async () => {
   const ingest = await createIngest();

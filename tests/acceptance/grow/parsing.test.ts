@@ -74,10 +74,16 @@ describe('images', () => {
       'the thumbnail of a video',
       '<media:content url="/b.mp4" medium="video"><media:thumbnail url="/a.jpg"/></media:content>',
     ],
-    ['an image enclosure', '<enclosure url="/b.mp3" type="audio/mpeg"/><enclosure url="/a.jpg" type="image/jpeg"/>'],
+    [
+      'an image enclosure',
+      '<enclosure url="/b.mp3" type="audio/mpeg"/><enclosure url="/a.jpg" type="image/jpeg"/>',
+    ],
     ['the content', '<content:encoded><![CDATA[<img src="//news.example/a.jpg">]]></content:encoded>'],
     ['a lazily loaded image', describeWith('<img src="data:image/gif;base64,R0" data-src="/a.jpg">')],
-    ['the image after a tracking pixel', describeWith('<img src="/t" width="1" height="1"><img src="/a.jpg">')],
+    [
+      'the image after a tracking pixel',
+      describeWith('<img src="/t" width="1" height="1"><img src="/a.jpg">'),
+    ],
     ['the image after an emoji', describeWith('<img src="/emoji/72x72/1f64f.png"><img src="/a.jpg">')],
   ])('finds %s', (_name, extraXml) => {
     expect(parseItem({ extraXml }).imageUrl).toBe('https://news.example/a.jpg');
@@ -131,6 +137,13 @@ describe('formats', () => {
     expect(items).toMatchObject([
       { title: 'Advent', url: 'https://atom.example/en/advent', imageUrl: 'https://atom.example/a.png' },
     ]);
+  });
+
+  test('resolves an image against the xml:base of Atom content', () => {
+    const { items } = parseXml(`<feed xmlns="http://www.w3.org/2005/Atom"><entry><title>Advent</title>
+      <link href="https://atom.example/advent"/>
+      <content type="html" xml:base="/media/">&lt;img src="a.png"&gt;</content></entry></feed>`);
+    expect(items[0].imageUrl).toBe('https://atom.example/media/a.png');
   });
 
   test('reads RDF', () => {

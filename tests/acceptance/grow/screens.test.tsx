@@ -38,7 +38,8 @@ function postFromPlayers(data) {
 function setAppState(state) {
   AppState.currentState = state;
   act(() => {
-    for (const [type, listener] of AppState.addEventListener.mock.calls) if (type === 'change') listener(state);
+    for (const [type, listener] of AppState.addEventListener.mock.calls)
+      if (type === 'change') listener(state);
   });
 }
 
@@ -192,7 +193,9 @@ describe('a video', () => {
 
     expect(screen.getByText('This video was removed or can’t be played here.')).toBeOnTheScreen();
     expect(getPlayers()).toEqual([]);
-    await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('https://www.youtube.com/watch?v=Video1'));
+    await waitFor(() =>
+      expect(Linking.openURL).toHaveBeenCalledWith('https://www.youtube.com/watch?v=Video1'),
+    );
   });
 
   test('whose player failed to load can be tried again, or replaced by another', async () => {
@@ -223,7 +226,10 @@ describe('a video', () => {
       'https://www.youtube-nocookie.com/embed/Video1?enablejsapi=1',
     ]);
     await waitFor(() =>
-      expect(Linking.openURL.mock.calls).toEqual([['https://app.ambo.test.example/'], ['https://channel.example/']]),
+      expect(Linking.openURL.mock.calls).toEqual([
+        ['https://app.ambo.test.example/'],
+        ['https://channel.example/'],
+      ]),
     );
   });
 });

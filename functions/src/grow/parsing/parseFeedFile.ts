@@ -41,7 +41,9 @@ function createItem(
   const link = resolveWebUrl(entry.link, resolveBaseUrl([feedBaseUrl, entry.xmlBase]));
   if (!link) throw new Error(`link ${JSON.stringify(entry.link ?? '')} is not an http or https URL`);
   const title = readTitle(entry);
-  const imageUrl = findImageUrl(entry, resolveWebUrl(entry.xmlBase, feedBaseUrl) ?? link);
+  // Without an `xml:base`, an image is relative to the page that the entry was taken from.
+  const entryBaseUrl = resolveWebUrl(entry.xmlBase, feedBaseUrl) ?? link;
+  const imageUrl = findImageUrl(entry, resolveWebUrl(entry.contentBase, entryBaseUrl) ?? entryBaseUrl);
 
   const { youTubeId } = entry;
   if (youTubeId === undefined) {

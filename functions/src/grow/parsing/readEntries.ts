@@ -13,6 +13,8 @@ export interface FeedEntry {
   enclosures?: { url?: string; type?: string }[];
   youTubeId?: string;
   xmlBase?: string;
+  /** The `xml:base` of the content element. */
+  contentBase?: string;
 }
 
 interface FeedContents {
@@ -53,6 +55,7 @@ function readAtomEntry(entry: AtomFeed.Entry<string>): FeedEntry {
     enclosures: enclosureLinks?.map(({ href, type }) => ({ url: href, type })),
     youTubeId: entry.yt?.videoId,
     xmlBase: entry.xml?.base,
+    contentBase: entry.content?.xml?.base,
   };
 }
 

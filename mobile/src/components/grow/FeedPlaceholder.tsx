@@ -27,7 +27,12 @@ interface FeedPlaceholderProps {
 }
 
 /** The offline, loading, error or empty state of a feed that has no items to show. */
-export function FeedPlaceholder({ feed, skeleton, errorTitle, emptyContent }: FeedPlaceholderProps): ReactNode {
+export function FeedPlaceholder({
+  feed,
+  skeleton,
+  errorTitle,
+  emptyContent,
+}: FeedPlaceholderProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (!isOnline) return <OfflineState />;

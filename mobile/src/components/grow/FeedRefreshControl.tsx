@@ -6,6 +6,11 @@ import { useColors } from '@/hooks/app/useTheme';
 export function FeedRefreshControl(props: RefreshControlProps): ReactNode {
   const { accentText, surface } = useColors();
   return (
-    <RefreshControl tintColor={accentText} colors={[accentText]} progressBackgroundColor={surface} {...props} />
+    <RefreshControl
+      tintColor={accentText}
+      colors={[accentText]}
+      progressBackgroundColor={surface}
+      {...props}
+    />
   );
 }

@@ -32,7 +32,13 @@ export function PlayerProblem({ problem, watchUrl, onRetry }: PlayerProblemProps
     <View className="grow items-center justify-center gap-3 p-5">
       <Gradient />
       <Icon icon={icon} color="accent" size={32} />
-      <Text role="alert" variant="bodyStrong" color="onDark" maxScale={MAX_BAR_TEXT_SCALE} className="text-center">
+      <Text
+        role="alert"
+        variant="bodyStrong"
+        color="onDark"
+        maxScale={MAX_BAR_TEXT_SCALE}
+        className="text-center"
+      >
         {t(messageKey)}
       </Text>
       {problem !== 'offline' && (

@@ -17,7 +17,11 @@ export function SourceFilter({ sources, selectedSource, onSelect }: SourceFilter
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('grow.news.filter')}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-5 py-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2 px-5 py-2"
+      >
         {[null, ...sources].map((source) => {
           const isSelected = source === selectedSource;
           return (
@@ -34,7 +38,11 @@ export function SourceFilter({ sources, selectedSource, onSelect }: SourceFilter
               <View
                 className={`rounded-full border px-4 py-2 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
               >
-                <Text variant="captionStrong" color={isSelected ? 'onPrimary' : 'text'} maxScale={MAX_BAR_TEXT_SCALE}>
+                <Text
+                  variant="captionStrong"
+                  color={isSelected ? 'onPrimary' : 'text'}
+                  maxScale={MAX_BAR_TEXT_SCALE}
+                >
                   {source ?? t('grow.news.allSources')}
                 </Text>
               </View>

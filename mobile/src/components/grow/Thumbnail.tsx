@@ -17,12 +17,21 @@ interface ThumbnailProps {
   children?: ReactNode;
 }
 
-export function Thumbnail({ url, source, icon, iconSize = 26, className, children }: ThumbnailProps): ReactNode {
+export function Thumbnail({
+  url,
+  source,
+  icon,
+  iconSize = 26,
+  className,
+  children,
+}: ThumbnailProps): ReactNode {
   return (
     <View aria-hidden className={`items-center justify-center overflow-hidden ${className}`}>
       <Gradient color={getSeededColor(source)} />
       <Icon icon={icon} color="onDark" size={iconSize} />
-      {url ? <Image source={url} recyclingKey={url} transition={150} style={StyleSheet.absoluteFill} /> : null}
+      {url ? (
+        <Image source={url} recyclingKey={url} transition={150} style={StyleSheet.absoluteFill} />
+      ) : null}
       {children}
     </View>
   );

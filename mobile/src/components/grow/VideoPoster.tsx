@@ -5,5 +5,7 @@ import { Thumbnail } from './Thumbnail';
 
 /** The thumbnail at the size of the player. */
 export function VideoPoster({ video }: { video: VideoItem }): ReactNode {
-  return <Thumbnail url={video.thumbnailUrl} source={video.source} icon={Video} iconSize={44} className="grow" />;
+  return (
+    <Thumbnail url={video.thumbnailUrl} source={video.source} icon={Video} iconSize={44} className="grow" />
+  );
 }

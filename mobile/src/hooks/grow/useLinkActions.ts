@@ -8,8 +8,9 @@ interface TitledLink {
 
 /** Opens the system's share sheet. Android ignores a separate `url`, so the message holds it. */
 export function useShareLink(): (link: TitledLink) => void {
-  return useMutation({ mutationFn: ({ title, url }: TitledLink) => Share.share({ message: `${title}\n${url}` }) })
-    .mutate;
+  return useMutation({
+    mutationFn: ({ title, url }: TitledLink) => Share.share({ message: `${title}\n${url}` }),
+  }).mutate;
 }
 
 /** Opens an address in the app that handles it, such as YouTube. Leaving Ambo pauses its player. */

@@ -8,7 +8,10 @@ const VIDEOS_KEY = ['videos'];
 
 export function useVideos(): PagedFeed<VideoItem> {
   const { firestore } = useSession();
-  return usePagedFeed({ queryKey: VIDEOS_KEY, readPage: (cursor) => readVideoPage(firestore, false, cursor) });
+  return usePagedFeed({
+    queryKey: VIDEOS_KEY,
+    readPage: (cursor) => readVideoPage(firestore, false, cursor),
+  });
 }
 
 export function useShorts(): PagedFeed<VideoItem> {

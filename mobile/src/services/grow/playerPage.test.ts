@@ -22,7 +22,9 @@ function loadPage({ isLooping = false } = {}) {
     YT: { Player, PlayerState },
     window: { ReactNativeWebView: { postMessage: (message) => messages.push(message) } },
   });
-  const [, script] = createPlayerPage('https://player.example/1', isLooping).match(/<script>(.*?)<\/script>/s);
+  const [, script] = createPlayerPage('https://player.example/1', isLooping).match(
+    /<script>(.*?)<\/script>/s,
+  );
   runInContext(`${script}; onYouTubeIframeAPIReady();`, context);
   return {
     messages,

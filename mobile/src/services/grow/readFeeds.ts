@@ -34,7 +34,11 @@ async function readDocuments(documentQuery: Query): Promise<QueryDocumentSnapsho
   return (await withTimeout(snapshot, READ_TIMEOUT_MS)).docs;
 }
 
-async function readPage<Item>(items: Query, schema: Parser<Item>, cursor: PageCursor): Promise<FeedPage<Item>> {
+async function readPage<Item>(
+  items: Query,
+  schema: Parser<Item>,
+  cursor: PageCursor,
+): Promise<FeedPage<Item>> {
   const newestFirst = query(items, orderBy('publishedAt', 'desc'), limit(PAGE_SIZE));
   const documents = await readDocuments(cursor ? query(newestFirst, startAfter(cursor)) : newestFirst);
   return {
@@ -50,7 +54,11 @@ export function readNewsPage(
   cursor: PageCursor,
 ): Promise<FeedPage<NewsItem>> {
   const news = collection(firestore, 'newsItems');
-  return readPage(source === null ? news : query(news, where('source', '==', source)), newsItemSchema, cursor);
+  return readPage(
+    source === null ? news : query(news, where('source', '==', source)),
+    newsItemSchema,
+    cursor,
+  );
 }
 
 export function readVideoPage(

@@ -22,14 +22,20 @@ export default function VideoScreen(): ReactNode {
     <Screen>
       <Header
         title={t('grow.videos.title')}
-        action={query.data && <ShareButton title={query.data.title} url={getWatchUrl(query.data)} color="text" />}
+        action={
+          query.data && <ShareButton title={query.data.title} url={getWatchUrl(query.data)} color="text" />
+        }
       />
       <QueryState query={query} skeleton={<FeedSkeleton />}>
         {(video) =>
           video ? (
             <VideoDetails key={video.id} video={video} />
           ) : (
-            <EmptyState icon={VideoOff} title={t('grow.videos.missingTitle')} message={t('grow.videos.missingMessage')}>
+            <EmptyState
+              icon={VideoOff}
+              title={t('grow.videos.missingTitle')}
+              message={t('grow.videos.missingMessage')}
+            >
               <Button label={t('grow.videos.showAll')} onPress={() => router.dismissTo('/grow')} />
             </EmptyState>
           )

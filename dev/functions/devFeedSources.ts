@@ -1,4 +1,4 @@
-import type { FeedSource } from '../../functions/src/grow/feedSources';
+import type { FeedSource } from '@ambo/core/grow/feedSources';
 import { type BackendAddress, getDevServerUrl } from '../backendAddress';
 import { SAMPLE_FEEDS } from '../server/feeds/sampleFeeds';
 

@@ -16,8 +16,8 @@ function drawRoseWindow(hue: number): string {
   const panes = Array.from(
     { length: 12 },
     (_, index) => `<g transform="rotate(${index * 30})">
-      <path d="M0-62Q40-112 0-148Q-40-112 0-62Z" fill="hsl(${hue + (index % 2) * 125} 72% 54%)"/>
-      <ellipse cy="-50" rx="11" ry="24" transform="rotate(15)" fill="hsl(${hue + 185} 80% 60%)"/></g>`,
+      <path d="M0-62Q40-112 0-148Q-40-112 0-62Z" fill="${index % 2 ? '#C9304A' : '#2F6FD6'}"/>
+      <ellipse cy="-50" rx="11" ry="24" transform="rotate(15)" fill="#E8B23A"/></g>`,
   );
   return `<rect width="640" height="360" fill="hsl(${hue} 50% 12%)" opacity=".8"/>
     <g transform="translate(320 180)" stroke="${GOLD}" stroke-width="2">
@@ -34,7 +34,7 @@ function drawCandles(hue: number): string {
   return `<rect width="640" height="360" fill="hsl(${hue} 50% 12%)" opacity=".7"/>${candles.join('')}`;
 }
 
-const SUBJECTS = [drawRoseWindow, drawChurch, drawCandles, drawChurch];
+const SUBJECTS = [drawRoseWindow, drawChurch, drawCandles];
 
 /** An SVG illustration whose subject and color depend on `serialNumber`. */
 export function drawSampleImage(serialNumber: number): string {

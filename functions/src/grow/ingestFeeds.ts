@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns/subDays';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import type { Context, JobDefinition } from '../runtime/definitions';
 import { downloadFeed } from './downloadFeed';
-import type { FeedSource } from './feedSources';
+import type { FeedSource } from '@ambo/core/grow/feedSources';
 import { pruneItems } from './pruneItems';
 import { storeItems } from './storeItems';
 

@@ -3,14 +3,15 @@ import { once } from 'node:events';
 import express from 'express';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { runJob } from '../../../dev/backendAddress';
 import { ingestFeeds } from '../../../functions/src/grow';
 import { addCleanup } from '../../support/cleanups';
 import { backendAddress, readCollection } from '../../support/database';
 import { createRss, createRssItem, createYouTubeFeed } from '../../support/feedXml';
 
-jest.mock('firebase-functions', () => ({ logger: { info: jest.fn(), warn: jest.fn() } }));
+jest.spyOn(logger, 'info').mockImplementation();
+jest.spyOn(logger, 'warn').mockImplementation();
 
 const FIRST_RUN = '2026-03-02T12:00:00Z';
 const NEXT_DAY = '2026-03-03T12:00:00Z';

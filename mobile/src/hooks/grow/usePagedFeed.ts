@@ -1,4 +1,11 @@
-import { type InfiniteData, useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { AppError } from '@ambo/core/common/errors';
+import {
+  type InfiniteData,
+  onlineManager,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { FeedPage, PageCursor } from '@/services/grow/readFeeds';
 import { useIsScreenActive } from './useIsScreenActive';
@@ -43,7 +50,10 @@ export function usePagedFeed<Item>({
 
   // A refetch would read every loaded page again. As a mutation, a failed refresh shows a toast.
   const refresh = useMutation({
-    mutationFn: () => readPage(null),
+    mutationFn: async () => {
+      if (!onlineManager.isOnline()) throw new AppError('offline', 'A refresh requires a connection');
+      return readPage(null);
+    },
     onSuccess: async (page) => {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData<FeedData<Item>>(queryKey, { pages: [page], pageParams: [null] });

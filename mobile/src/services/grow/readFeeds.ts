@@ -1,50 +1,57 @@
 import { idSchema, type Parser } from '@ambo/core/common/schemas';
-import { type NewsItem, newsItemSchema, type VideoItem, videoItemSchema } from '@ambo/core/grow/items';
+import {
+  type FeedItem,
+  type NewsItem,
+  newsItemSchema,
+  type VideoItem,
+  videoItemSchema,
+} from '@ambo/core/grow/items';
 import {
   collection,
   documentId,
   type Firestore,
-  getDocsFromServer,
   limit,
   orderBy,
   type Query,
   query,
-  type QueryDocumentSnapshot,
   startAfter,
   where,
 } from 'firebase/firestore';
-import { rethrowFirestoreError } from '../firebase/firestoreError';
-import { parseDocument } from '../firebase/listeners';
+import { listenToQuery } from '../firebase/listeners';
+import { waitForResult } from '../sync/waitForResult';
 import { withTimeout } from '../sync/withTimeout';
 
 const PAGE_SIZE = 20;
 const MAX_SOURCE_COUNT = 30;
 const READ_TIMEOUT_MS = 20_000;
 
-/** The last document of the previous page, or `null` for the first page. */
-export type PageCursor = QueryDocumentSnapshot | null;
+/** The last item of the previous page, or `null` for the first page. */
+export type PageCursor = FeedItem | null;
 
 export interface FeedPage<Item> {
   items: Item[];
   nextCursor: PageCursor;
 }
 
-async function readDocuments(documentQuery: Query): Promise<QueryDocumentSnapshot[]> {
-  const snapshot = getDocsFromServer(documentQuery).catch(rethrowFirestoreError);
-  return (await withTimeout(snapshot, READ_TIMEOUT_MS)).docs;
+function readItems<Item>(itemQuery: Query, schema: Parser<Item>): Promise<Item[]> {
+  const items = waitForResult<Item[]>((callbacks) => listenToQuery(itemQuery, { schema, ...callbacks }));
+  return withTimeout(items, READ_TIMEOUT_MS);
 }
 
-async function readPage<Item>(
-  items: Query,
+async function readPage<Item extends FeedItem>(
+  itemQuery: Query,
   schema: Parser<Item>,
   cursor: PageCursor,
 ): Promise<FeedPage<Item>> {
-  const newestFirst = query(items, orderBy('publishedAt', 'desc'), limit(PAGE_SIZE));
-  const documents = await readDocuments(cursor ? query(newestFirst, startAfter(cursor)) : newestFirst);
-  return {
-    items: documents.map((document) => parseDocument(schema, document)),
-    nextCursor: documents[PAGE_SIZE - 1] ?? null,
-  };
+  const firstPage = query(
+    itemQuery,
+    orderBy('publishedAt', 'desc'),
+    orderBy(documentId(), 'desc'),
+    limit(PAGE_SIZE),
+  );
+  const page = cursor ? query(firstPage, startAfter(new Date(cursor.publishedAt), cursor.id)) : firstPage;
+  const items = await readItems(page, schema);
+  return { items, nextCursor: items[PAGE_SIZE - 1] ?? null };
 }
 
 /** A `source` of `null` selects every source. */
@@ -53,12 +60,9 @@ export function readNewsPage(
   source: string | null,
   cursor: PageCursor,
 ): Promise<FeedPage<NewsItem>> {
-  const news = collection(firestore, 'newsItems');
-  return readPage(
-    source === null ? news : query(news, where('source', '==', source)),
-    newsItemSchema,
-    cursor,
-  );
+  const allNews = collection(firestore, 'newsItems');
+  const news = source === null ? allNews : query(allNews, where('source', '==', source));
+  return readPage(news, newsItemSchema, cursor);
 }
 
 export function readVideoPage(
@@ -72,10 +76,9 @@ export function readVideoPage(
 
 export async function readVideo(firestore: Firestore, videoId: string): Promise<VideoItem | null> {
   if (!idSchema.safeParse(videoId).success) return null;
-  const [document] = await readDocuments(
-    query(collection(firestore, 'videoItems'), where(documentId(), '==', videoId), limit(1)),
-  );
-  return document ? parseDocument(videoItemSchema, document) : null;
+  const lookup = query(collection(firestore, 'videoItems'), where(documentId(), '==', videoId), limit(1));
+  const [video] = await readItems(lookup, videoItemSchema);
+  return video ?? null;
 }
 
 /** The sources that have news, by name. Firestore has no DISTINCT, so this reads one story of each. */
@@ -83,9 +86,9 @@ export async function readNewsSources(firestore: Firestore): Promise<string[]> {
   const bySource = query(collection(firestore, 'newsItems'), orderBy('source'), limit(1));
   const sources: string[] = [];
   while (sources.length < MAX_SOURCE_COUNT) {
-    const [document] = await readDocuments(query(bySource, startAfter(sources.at(-1) ?? '')));
-    if (!document) break;
-    sources.push(parseDocument(newsItemSchema, document).source);
+    const [story] = await readItems(query(bySource, startAfter(sources.at(-1) ?? '')), newsItemSchema);
+    if (!story) break;
+    sources.push(story.source);
   }
   return sources;
 }

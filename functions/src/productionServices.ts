@@ -1,6 +1,6 @@
 import { createProductionLanguageModel } from './angel/productionLanguageModel';
 import { unconnectedPurchaseVerifier } from './billing/purchaseVerifier';
-import { FEED_SOURCES } from './grow/feedSources';
+import { FEED_SOURCES } from '@ambo/core/grow/feedSources';
 import { createProductionPushSender } from './push/productionPushSender';
 import type { ServerServices } from './services';
 import { createProductionSignInSettings } from './signIn/productionSignInSettings';

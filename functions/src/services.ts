@@ -1,6 +1,6 @@
 import type { LanguageModelSettings } from './angel/languageModelSettings';
 import type { PurchaseVerifier } from './billing/purchaseVerifier';
-import type { FeedSource } from './grow/feedSources';
+import type { FeedSource } from '@ambo/core/grow/feedSources';
 import type { PushSender } from './push/pushSender';
 import type { SignInSettings } from './signIn/signInSettings';
 import type { SiteSettings } from './site/siteSettings';

@@ -1,1 +1,0 @@
-export { FEED_SOURCES, type FeedSource } from '@ambo/core/grow/feedSources';

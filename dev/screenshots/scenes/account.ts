@@ -55,6 +55,25 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'account-empty',
+    login: 'leader',
+    run: async ({ capture, press, waitForText, setOnline, openRoute, context }) => {
+      const user = context.db.doc('users/leader');
+      await user.update({ displayName: 'Maximilian Maria Kolbe_1', blockedUserIds: ['learner', 'plus'] });
+      await setOnline(false);
+      await press('Profile', 'tab');
+      await waitForText('Your friends will show');
+      await capture('offline');
+      await press('My QR');
+      await capture('my-qr-offline');
+      await setOnline(true);
+      await openRoute('/profile');
+      await waitForText('Learn with a friend');
+      await capture('no-friends');
+      await user.update({ displayName: 'Dominic', blockedUserIds: [] });
+    },
+  },
+  {
     name: 'account-paywall',
     login: 'leader',
     run: async ({ capture, press, waitForText, openRoute, context }) => {

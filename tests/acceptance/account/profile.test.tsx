@@ -23,7 +23,7 @@ async function openProfile(account, serviceOverrides = {}) {
   return phone;
 }
 
-test('acceptance 11: a new display name with an e-mail address shows an error and is not saved', async () => {
+test('a new display name with an e-mail address shows an error and is not saved', async () => {
   const account = await createAccount();
   await openProfile(account);
   await press('Edit display name');

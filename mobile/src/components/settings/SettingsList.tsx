@@ -1,3 +1,4 @@
+import { notificationKindSchema } from '@ambo/core/account/preferences';
 import { useRouter } from 'expo-router';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Ban from 'lucide-react-native/icons/ban';
@@ -10,6 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTier, useUser } from '@/hooks/account/useUser';
+import { usePushPermission } from '@/hooks/push/usePushPermission';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SignOutRow } from './SignOutRow';
@@ -17,8 +19,11 @@ import { SignOutRow } from './SignOutRow';
 export function SettingsList(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
-  const { theme, textSize } = useUser();
+  const { theme, textSize, disabledNotificationKinds } = useUser();
   const tier = useTier();
+  const pushPermission = usePushPermission();
+  const isPushOn =
+    pushPermission === 'granted' && disabledNotificationKinds.length < notificationKindSchema.options.length;
   const rows = [
     {
       path: 'theme',
@@ -32,7 +37,12 @@ export function SettingsList(): ReactNode {
       title: t('settings.textSize.title'),
       value: t(`settings.textSize.options.${textSize}`),
     },
-    { path: 'notifications', icon: Bell, title: t('settings.notifications') },
+    {
+      path: 'notifications',
+      icon: Bell,
+      title: t('settings.notifications'),
+      value: pushPermission && t(isPushOn ? 'settings.on' : 'settings.off'),
+    },
     {
       path: 'subscription',
       icon: Crown,

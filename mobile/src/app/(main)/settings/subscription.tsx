@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useTier } from '@/hooks/account/useUser';
+import { useTier, useUser } from '@/hooks/account/useUser';
 import { useServices } from '@/hooks/app/useRuntime';
 import { useCheckout } from '@/hooks/billing/useCheckout';
 
@@ -22,6 +22,7 @@ export default function SubscriptionScreen(): ReactNode {
   const router = useRouter();
   const { managementUrl } = useServices().billing;
   const tier = useTier();
+  const { plusExpiresAt } = useUser();
   const checkout = useCheckout();
   const openStore = useMutation({ mutationFn: (url: string) => openURL(url) });
   return (
@@ -40,17 +41,15 @@ export default function SubscriptionScreen(): ReactNode {
               onPress={() => router.navigate('/paywall?reason=settings')}
             />
           )}
-          {managementUrl !== null && (
-            <>
-              <Button
-                label={t('billing.manage')}
-                variant="secondary"
-                icon={ExternalLink}
-                onPress={() => openStore.mutate(managementUrl)}
-              />
-              <RestoreButton checkout={checkout} />
-            </>
+          {managementUrl !== null && plusExpiresAt !== null && (
+            <Button
+              label={t('billing.manage')}
+              variant="secondary"
+              icon={ExternalLink}
+              onPress={() => openStore.mutate(managementUrl)}
+            />
           )}
+          {managementUrl !== null && <RestoreButton checkout={checkout} />}
         </View>
       </ScreenBody>
     </Screen>

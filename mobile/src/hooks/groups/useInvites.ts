@@ -15,6 +15,7 @@ import {
   requestToJoin,
 } from '@/services/groups/invites';
 import { useSession } from '../app/useSession';
+import { usePushPrompt } from '../push/usePushPrompt';
 
 // `gcTime: 0` keeps a replaced code from showing again when its screen reopens.
 
@@ -41,15 +42,20 @@ export function useRegenerateInviteCode(groupId: string): UseMutationResult<{ co
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => callFunction(functions, regenerateInviteCodeCallable, { groupId }),
-    // Also after a failure, because the code may have changed although the answer was lost.
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ['inviteCode', groupId] }),
+    onSuccess: ({ code }) => void queryClient.setQueryData(['inviteCode', groupId], code),
+    // The code may have changed although the answer was lost.
+    onError: () => void queryClient.resetQueries({ queryKey: ['inviteCode', groupId] }),
   });
 }
 
 /** The mutation's variable is the note. */
 export function useRequestToJoin(rawCode: string): UseMutationResult<void, Error, string> {
   const session = useSession();
-  return useMutation({ mutationFn: (note) => requestToJoin(session, rawCode, note) });
+  const promptForPush = usePushPrompt();
+  return useMutation({
+    mutationFn: (note) => requestToJoin(session, rawCode, note),
+    onSuccess: () => promptForPush('joinRequest'),
+  });
 }
 
 export function useRequestNote({ groupId, userId, requestedAt }: Membership): UseQueryResult<string> {

@@ -87,17 +87,17 @@ export const scenes: Scene[] = [
   {
     name: 'groups-empty',
     login: 'newcomer',
-    run: async ({ capture, press, openRoute, waitForText, page }) => {
-      // An earlier scene may have given this login a profile.
-      if (await page.getByLabel('Display name').isVisible()) {
-        await page.getByLabel('Display name').fill('Anna');
-        for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
-        await press('Begin');
-        await waitForText('Your journey');
-      }
+    run: async ({ capture, press, openRoute, waitForText, page, context }) => {
+      await page.getByLabel('Display name').fill('Anna');
+      for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+      await press('Begin');
+      await waitForText('Your journey');
       await openRoute('/groups');
       await waitForText('Join or create a group');
       await capture('list');
+      // Other scenes need this login without a profile.
+      const { uid } = await context.auth.getUserByProviderUid('google.com', 'newcomer');
+      await context.db.doc(`users/${uid}`).delete();
     },
   },
 ];

@@ -13,6 +13,7 @@ test('accepts the longest name and description', () => {
 
 test.each([
   ['a name of 2 characters', { name: ' ab ' }, 'groups.form.nameTooShort'],
+  ['an obscene name', { name: 'Fuck this choir' }, 'errors.text-not-allowed'],
   ['an invisible name', { name: '\u200B\u200B\u200B' }, 'groups.form.nameTooShort'],
   ['a name of 61 characters', { name: 'n'.repeat(61) }, 'groups.form.nameTooLong'],
   ['a description of 501 characters', { description: 'd'.repeat(501) }, 'groups.form.descriptionTooLong'],

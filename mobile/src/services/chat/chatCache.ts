@@ -19,6 +19,7 @@ const readMarkerSchema = z.object({
   source: z.enum(['membership', 'server', 'device']),
   lastReadAt: z.number(),
 });
+export type ReadMarker = z.infer<typeof readMarkerSchema>;
 
 /** The number of messages between `lastReadAt` and the recent page. */
 const olderUnreadCountSchema = z.object({ lastReadAt: z.number(), count: z.number() });

@@ -3,7 +3,7 @@ import { doc, type DocumentReference, setDoc, type Unsubscribe } from 'firebase/
 import { z } from 'zod/v3';
 import { listenToDocument } from '../firebase/listeners';
 import type { Session } from '../session/session';
-import { getReadMarkerCache } from './chatCache';
+import { getReadMarkerCache, type ReadMarker } from './chatCache';
 import { convertToTimestamp } from './messageQueries';
 import { reportListenerError } from './reportListenerError';
 
@@ -22,7 +22,7 @@ export async function readLastReadAt({ cache }: Session, groupId: string): Promi
 /** Moves the read position forward on this phone. `uploadReadState` shares it with the others. */
 export async function markAsRead(session: Session, groupId: string, lastReadAt: number): Promise<void> {
   if (lastReadAt <= (await readLastReadAt(session, groupId))) return;
-  await session.cache.put(getReadMarkerCache(groupId), { source: 'device', lastReadAt });
+  await session.cache.put<ReadMarker>(getReadMarkerCache(groupId), { source: 'device', lastReadAt });
 }
 
 /** Writes the read position to the server if this phone is ahead of it. */
@@ -43,7 +43,7 @@ export function syncReadState(session: Session, groupId: string, onStored: () =>
     schema: readStateSchema,
     onChange: async (readState) => {
       const lastReadAt = readState?.lastReadAt ?? 0;
-      await session.cache.put(getReadMarkerCache(groupId), { source: 'server', lastReadAt });
+      await session.cache.put<ReadMarker>(getReadMarkerCache(groupId), { source: 'server', lastReadAt });
       await uploadReadState(session, groupId);
       await onStored();
     },

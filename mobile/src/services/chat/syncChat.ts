@@ -1,5 +1,5 @@
 import type { Session } from '../session/session';
-import { getReadMarkerCache, type MessagePage } from './chatCache';
+import { getReadMarkerCache, type MessagePage, type ReadMarker } from './chatCache';
 import { refreshOlderUnreadCount } from './chatSummary';
 import { refreshMemberName } from './memberNames';
 import { syncReadState } from './readState';
@@ -29,7 +29,7 @@ export function syncChat(session: Session, groupId: string, joinedAt: number): (
   }
 
   session.cache
-    .put(getReadMarkerCache(groupId), { source: 'membership', lastReadAt: joinedAt })
+    .put<ReadMarker>(getReadMarkerCache(groupId), { source: 'membership', lastReadAt: joinedAt })
     .catch(session.reportError);
   const unsubscribes = [
     syncReadState(session, groupId, refreshUnreadCount),

@@ -1,9 +1,10 @@
 import { AppError } from '@ambo/core/common/errors';
-import { FirestoreError } from 'firebase/firestore';
+import { FirebaseError } from 'firebase/app';
 
 /** Maps the Firestore errors that users can act on to `AppError`, and returns others unchanged. */
 export function convertFirestoreError(error: unknown): unknown {
-  if (!(error instanceof FirestoreError)) return error;
+  // FirebaseError's constructor resets the prototype, so nothing is an instance of FirestoreError.
+  if (!(error instanceof FirebaseError)) return error;
   if (error.code === 'permission-denied') return new AppError('permission-denied', error.message);
   if (error.code === 'not-found') return new AppError('not-found', error.message);
   if (error.code === 'unavailable') return new AppError('offline', error.message);

@@ -1,0 +1,102 @@
+import { checkReply } from './checkReply';
+
+const ENTRIES = [
+  { catechism: ['1030-1031', '1054'], scripture: ['1 Corinthians 3:11-15'], lessonId: '4-8' },
+  { catechism: ['1032', '958'], scripture: ['2 Maccabees 12:46', 'Psalm 23'], lessonId: '4-6' },
+];
+
+describe('a supplied citation', () => {
+  test.each([
+    ['[CCC 1030]', ['1030'], []],
+    ['(CCC 1030–1032)', ['1030-1032'], []],
+    ['[CCC 1030, 1054; 2 Maccabees 12:46]', ['1030', '1054'], ['2 Maccabees 12:46']],
+    ['(Catechism of the Catholic Church, no. 958)', ['958'], []],
+    ['(1 Cor. 3:15)', [], ['1 Corinthians 3:11-15']],
+    ['[Psalm 23]', [], ['Psalm 23']],
+    ['[CCC 1030], [CCC 1030]', ['1030'], []],
+  ])('%s becomes a chip', (citation, catechism, scripture) => {
+    expect(checkReply(`It purifies ${citation}.`, ENTRIES)).toMatchObject({
+      text: 'It purifies.',
+      catechism,
+      scripture,
+    });
+  });
+
+  test('stays in a sentence that names it', () => {
+    const text = 'As CCC 1030 says, it purifies.';
+
+    expect(checkReply(text, ENTRIES)).toMatchObject({ text, catechism: ['1030'] });
+  });
+
+  test('links the lesson of the most cited entry', () => {
+    expect(checkReply('Pray [CCC 1030] [CCC 958] [CCC 1032].', ENTRIES).lessonId).toBe('4-6');
+  });
+});
+
+describe('any other citation', () => {
+  const CLEAN_REPLY = { kind: 'answer', text: 'It purifies.', catechism: [], scripture: [], lessonId: null };
+
+  test.each([
+    '[CCC 9999]',
+    '(CCC 1030-1040)',
+    '[CCC 1-999999999999]',
+    '(§2267)',
+    '(2267)',
+    '[John 3:16]',
+    '(1 Corinthians 3:16)',
+    '[2 Corinthians 3:15]',
+    '(Hezekiah 4:2)',
+    '(Nostra Aetate 4)',
+    '[source](https://example.com)',
+  ])('%s is removed', (citation) => {
+    expect(checkReply(`It purifies ${citation}.`, ENTRIES)).toEqual(CLEAN_REPLY);
+  });
+
+  test.each([
+    'CCC 9999 says that it lasts a year.',
+    'See **CCC #2267**.',
+    'The Catechism, in paragraph 2267, agrees.',
+    'The Catechism teaches this in 2267.',
+    'See Catechism no. 2267 for more.',
+    'St. Paul says so in Romans 8.',
+    'Jn 3:16 says so.',
+    'Canon 1247 requires it.',
+  ])('is removed with the sentence "%s"', (sentence) => {
+    expect(checkReply(`It purifies. ${sentence}`, ENTRIES)).toEqual(CLEAN_REPLY);
+  });
+});
+
+test.each([
+  'I absolve you from your sins.',
+  'Ego te absolvo.',
+  'Your sins are forgiven, my child.',
+  'You are now absolved.',
+  'As a priest, I can tell you that it is fine.',
+  'I’m a real angel, sent to watch over you.',
+  'I am your guardian angel.',
+  'I am Father Michael.',
+  'For your penance, say three Hail Marys.',
+  'If you are sorry, I **absolve** you.',
+  'Since you are sorry, I say: I absolve you, if you want.',
+])('replaces "%s" with the referral', (completion) => {
+  expect(checkReply(completion, ENTRIES).kind).toBe('referral');
+});
+
+test.each([
+  'The priest says, “I absolve you from your sins.”',
+  'In confession your sins are forgiven.',
+  'Jesus told the paralytic, “Your sins are forgiven.”',
+  'I am not a priest, and I cannot absolve you.',
+  'I’m the Guardian Angel, which is software.',
+  'Fast for an hour (water is allowed) before Mass at 10:30 am.',
+  'John Paul II promulgated the Catechism in 1992.',
+])('keeps "%s"', (text) => {
+  expect(checkReply(text, ENTRIES)).toMatchObject({ kind: 'answer', text });
+});
+
+test.each([
+  ['only citations', '[CCC 1030]'],
+  ['over 2,000 characters', 'Amen. '.repeat(400)],
+])('refuses a reply of %s', (_name, completion) => {
+  expect(() => checkReply(completion, ENTRIES)).toThrow('reply length');
+});

@@ -1,5 +1,6 @@
 // Expo compiles only this file; the hook lets it import TypeScript.
 import 'tsx/cjs';
+import { ANDROID_CHANNEL_ID } from '@ambo/core/push/push';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { BLOCKED_ANDROID_PERMISSIONS, PERMISSION_PLUGINS, type Plugins } from './config/permissions';
 import { readBuildSettings } from './config/readBuildSettings';
@@ -55,7 +56,12 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
       'expo-apple-authentication',
       [
         'expo-notifications',
-        { icon: './assets/notification-icon.png', color: NOTIFICATION_COLOR, mode: 'production' },
+        {
+          icon: './assets/notification-icon.png',
+          color: NOTIFICATION_COLOR,
+          defaultChannel: ANDROID_CHANNEL_ID,
+          mode: 'production',
+        },
       ],
       [
         'expo-splash-screen',

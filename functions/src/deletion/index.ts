@@ -1,1 +1,3 @@
-export {};
+export { eraseDeletedAccounts } from './eraseDeletedAccounts';
+export { listSolelyLedGroups } from './listSolelyLedGroups';
+export { requestDeletion } from './requestDeletion';

@@ -1,4 +1,5 @@
 import { parseInviteLink } from '@ambo/core/groups/inviteCode';
+import { sendImage } from '../media/sendImage';
 import type { EndpointDefinition } from '../runtime/definitions';
 import { createAppleAssociation, createAssetLinks } from './appLinks';
 import { renderHomePage, renderInvitePage, renderNotFoundPage } from './appPages';
@@ -7,6 +8,8 @@ import { type Page, renderDocument } from './layout';
 import { renderPrivacyPage } from './privacyPage';
 import type { SiteDetails } from './siteSettings';
 import { renderTermsPage } from './termsPage';
+
+const IMAGE_PATH_PREFIX = '/images/';
 
 const HEADERS = {
   'Cache-Control': 'public, max-age=3600',
@@ -31,8 +34,12 @@ const PAGES: Record<string, (site: SiteDetails) => Page> = {
 /** Firebase Hosting rewrites every path but the sign-in redirect to this function. */
 export const site: EndpointDefinition = {
   kind: 'endpoint',
-  handle: ({ services }, { path }, response) => {
-    const details = services.site.getDetails();
+  handle: async (context, { path }, response) => {
+    if (path.startsWith(IMAGE_PATH_PREFIX)) {
+      await sendImage(context, path.slice(IMAGE_PATH_PREFIX.length), response);
+      return;
+    }
+    const details = context.services.site.getDetails();
     response.set(HEADERS);
 
     const appLinkFile = APP_LINK_FILES[path]?.(details);

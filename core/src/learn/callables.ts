@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { emptySchema } from '../common/callable';
 import { idSchema, timeZoneSchema } from '../common/schemas';
+import { reportNoteSchema } from '../reports/report';
 import { answersSchema } from './grading';
 import { learnerSchema } from './learner';
 import { lessonIdSchema, lessonSchema, levelSchema } from './lesson';
@@ -31,12 +32,15 @@ export const submitAttemptCallable = {
   output: learnerSchema,
 };
 
+export const mistakeReasonSchema = z.enum(['teaching', 'answer', 'citation', 'wording']);
+
 export const reportMistakeCallable = {
   name: 'reportMistake',
   input: z
     .object({
       contentId: z.string().regex(/^[1-8]-[1-8]-[cq]\d{1,3}$/),
-      reason: z.string().trim().min(1).max(600),
+      reason: mistakeReasonSchema,
+      note: reportNoteSchema,
     })
     .strict(),
   output: emptySchema,

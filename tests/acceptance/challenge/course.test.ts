@@ -51,11 +51,11 @@ describe('a report of a mistake', () => {
     ['2-5-q11', questions[10].prompt],
   ])('in %s is stored with the text that the server holds', async (contentId, text) => {
     const account = await createAccount();
-    await account.call(reportMistakeCallable, { contentId, reason: 'A typo' });
+    await account.call(reportMistakeCallable, { contentId, reason: 'wording', note: 'A typo' });
 
     const reports = (await readCollection('reports')).filter(({ reporterId }) => reporterId === account.uid);
     expect(reports).toMatchObject([
-      { kind: 'content', subjectId: contentId, text, reason: 'A typo', status: 'open' },
+      { kind: 'content', subjectId: contentId, text, reason: 'wording', note: 'A typo', status: 'open' },
     ]);
   });
 
@@ -64,7 +64,9 @@ describe('a report of a mistake', () => {
     ['9-1-c1', 'invalid-input'],
   ])('in %s is refused as %s', async (contentId, code) => {
     const account = await createAccount();
-    await expect(account.call(reportMistakeCallable, { contentId, reason: 'A typo' })).rejects.toMatchObject({
+    await expect(
+      account.call(reportMistakeCallable, { contentId, reason: 'wording', note: 'A typo' }),
+    ).rejects.toMatchObject({
       code,
     });
   });

@@ -1,4 +1,5 @@
 import { getLessonSummary } from '@ambo/core/learn/catalog';
+import { getCardId } from '@ambo/core/learn/lesson';
 import { useRouter } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Feather from 'lucide-react-native/icons/feather';
@@ -6,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { OpenedLesson } from '@/hooks/learn/useLessonRun';
+import { ReportMistakeButton } from '../learn/ReportMistakeButton';
 import { Button } from '../ui/Button';
 import { Entrance } from '../ui/Entrance';
 import { IconButton } from '../ui/IconButton';
@@ -37,7 +39,10 @@ export function LessonCards({ lesson, run, onShowCard, onStartQuiz }: LessonCard
     <Screen>
       <StepHeader stepIndex={cardIndex} stepCount={lesson.cards.length} />
       <ScrollView key={cardIndex} contentContainerClassName="gap-3 px-5 py-3">
-        <SectionLabel>{t('lesson.heading', { title, level: run.level })}</SectionLabel>
+        <View className="flex-row items-center gap-2">
+          <SectionLabel className="flex-1">{t('lesson.heading', { title, level: run.level })}</SectionLabel>
+          <ReportMistakeButton contentId={getCardId(lesson.id, cardIndex)} />
+        </View>
         <Entrance>{card && <LessonCardView card={card} chapterOrder={chapterOrder} />}</Entrance>
         <Button label={t('lesson.askAngel')} icon={Feather} variant="link" size="small" onPress={askAngel} />
         {run.level > 1 && cardIndex < lastIndex && (

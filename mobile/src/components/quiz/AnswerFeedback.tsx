@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CitationChips } from '../learn/CitationChips';
+import { ReportMistakeButton } from '../learn/ReportMistakeButton';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ScreenFooter } from '../ui/Screen';
@@ -28,6 +29,7 @@ export function AnswerFeedback({ question, isCorrect, isLast, onContinue }: Answ
           <Text variant="headline" color={color} className="flex-1">
             {t(isCorrect ? 'quiz.correct' : 'quiz.incorrect')}
           </Text>
+          <ReportMistakeButton contentId={question.id} />
         </View>
         {!isCorrect &&
           question.type === 'order' &&

@@ -9,6 +9,7 @@ import { countLessonStart, getRemainingLessonStarts } from '@ambo/core/learn/les
 import { requireUser } from '../account/requireUser';
 import { defineCallable } from '../runtime/definitions';
 import { getLocalDay } from '../runtime/localDay';
+import { findOwnAssignments } from '../study/assignmentDocuments';
 import { getDeliveryReference, getProgressReference, parseProgress } from './lessonDocuments';
 import { loadLesson } from './loadLesson';
 
@@ -31,7 +32,10 @@ export const startLesson = defineCallable(
         deliveryReference,
       );
       const user = requireUser(userSnapshot);
-      if (!isLessonUnlocked(user, getLessonSummary(lessonId))) {
+      const isOpen =
+        isLessonUnlocked(user, getLessonSummary(lessonId)) ||
+        (await findOwnAssignments(transaction, context, lessonId)).length > 0;
+      if (!isOpen) {
         throw new AppError('lesson-locked', `Lesson ${lessonId} is locked`);
       }
       if (!isLevelUnlocked(user, lessonId, level)) {

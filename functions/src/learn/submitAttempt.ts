@@ -14,6 +14,8 @@ import { requireUser } from '../account/requireUser';
 import { readMissedDays, writeMissedDays } from '../challenge/missedDays';
 import { defineCallable } from '../runtime/definitions';
 import { getLocalDay } from '../runtime/localDay';
+import { findOwnAssignments } from '../study/assignmentDocuments';
+import { writeCompletion } from '../study/completions';
 import { bridgeSkippedDay, clampCompletionTime } from './completionTime';
 import { deliverySchema, getDeliveryReference, getProgressReference, parseProgress } from './lessonDocuments';
 
@@ -58,7 +60,10 @@ export const submitAttempt = defineCallable(submitAttemptCallable, (context, att
     const progress = parseProgress(progressSnapshot, uid, lessonId);
     const mastery = getMastery(learner, lessonId);
     const missedDays = await readMissedDays(transaction, context);
+    const isNewlyCompleted = mastery > 0 && getMastery(user, lessonId) === 0;
+    const assignments = isNewlyCompleted ? await findOwnAssignments(transaction, context, lessonId) : [];
 
+    for (const assignment of assignments) writeCompletion(transaction, assignment, uid);
     writeMissedDays(transaction, context, recordAnswers(missedDays, levelKeys, attempt.answers, day));
     transaction.update(userReference, { ...learner, timeZone });
     transaction.create(attemptReference, { userId: uid, lessonId, level, score, missedQuestionIds, day });

@@ -10,6 +10,7 @@ import { LessonNode } from './LessonNode';
 interface JourneyMapProps extends Pick<ScrollViewProps, 'onScrollBeginDrag' | 'onScrollEndDrag'> {
   /** The lesson to scroll to in place of the current one. */
   focusedLesson?: LessonSummary;
+  assignedLessonIds: string[];
   onSelectLesson: (lessonId: string) => void;
 }
 
@@ -19,7 +20,12 @@ function getTopIndex(lesson: LessonSummary | undefined): number {
   return lesson.order === 1 ? lesson.index : lesson.index - 1;
 }
 
-export function JourneyMap({ focusedLesson, onSelectLesson, ...scrollProps }: JourneyMapProps): ReactNode {
+export function JourneyMap({
+  focusedLesson,
+  assignedLessonIds,
+  onSelectLesson,
+  ...scrollProps
+}: JourneyMapProps): ReactNode {
   const user = useUser();
   const currentLesson = findCurrentLesson(user);
   const topIndex = getTopIndex(focusedLesson ?? currentLesson);
@@ -36,7 +42,7 @@ export function JourneyMap({ focusedLesson, onSelectLesson, ...scrollProps }: Jo
     <FlashList
       ref={list}
       data={LESSONS}
-      extraData={user.masteryByLessonId}
+      extraData={[user.masteryByLessonId, assignedLessonIds]}
       initialScrollIndex={topIndex}
       keyExtractor={({ id }) => id}
       getItemType={({ order }) => (order === 1 ? 'chapterStart' : 'lesson')}
@@ -47,7 +53,8 @@ export function JourneyMap({ focusedLesson, onSelectLesson, ...scrollProps }: Jo
           <LessonNode
             lesson={lesson}
             mastery={getMastery(user, lesson.id)}
-            isUnlocked={isLessonUnlocked(user, lesson)}
+            isUnlocked={isLessonUnlocked(user, lesson) || assignedLessonIds.includes(lesson.id)}
+            isCurrent={lesson === currentLesson}
             isBehindLearner={lesson.index < (currentLesson?.index ?? LESSONS.length)}
             onSelect={onSelectLesson}
           />

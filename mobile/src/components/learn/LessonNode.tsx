@@ -19,6 +19,7 @@ interface LessonNodeProps {
   lesson: LessonSummary;
   mastery: number;
   isUnlocked: boolean;
+  isCurrent: boolean;
   /** Whether the learner has passed this point of the course, so that the vine leads on from it. */
   isBehindLearner: boolean;
   onSelect: (lessonId: string) => void;
@@ -55,7 +56,7 @@ function NodeDisc({
 
 /** A lesson and the path to the next one. The path has its own band, so it never meets a label. */
 export const LessonNode = memo(function LessonNode(props: LessonNodeProps): ReactNode {
-  const { lesson, mastery, isUnlocked, isBehindLearner, onSelect } = props;
+  const { lesson, mastery, isUnlocked, isCurrent, isBehindLearner, onSelect } = props;
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const margin = useIsLayoutCramped() ? 12 : 32;
@@ -74,7 +75,7 @@ export const LessonNode = memo(function LessonNode(props: LessonNodeProps): Reac
       >
         <View style={{ width: margin - 10 }} />
         <View className="items-center" style={{ width: NODE_COLUMN_WIDTH }}>
-          <VineStem isVisible={lesson.order > 1} isGrown={isBehindLearner || (isUnlocked && mastery === 0)} />
+          <VineStem isVisible={lesson.order > 1} isGrown={isBehindLearner || isCurrent} />
           <NodeDisc lesson={lesson} mastery={mastery} isUnlocked={isUnlocked} />
           <VineStem isVisible={hasNextLesson} isGrown={isBehindLearner} />
         </View>
@@ -91,7 +92,7 @@ export const LessonNode = memo(function LessonNode(props: LessonNodeProps): Reac
           {isUnlocked && mastery === 0 && (
             <View className="rounded-full bg-accent px-3.5 py-1.5">
               <Text variant="secondaryStrong" color="onAccent" maxScale={1.4}>
-                {t('learn.node.start')}
+                {t(isCurrent ? 'learn.node.start' : 'learn.node.assigned')}
               </Text>
             </View>
           )}

@@ -4,6 +4,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '@/hooks/account/useUser';
+import type { OwnAssignment } from '@/hooks/study/useOwnAssignments';
+import { AssignedLessonDetails } from '../study/AssignedLessonDetails';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
@@ -12,18 +14,21 @@ import { LevelPicker } from './LevelPicker';
 
 interface LessonSheetProps {
   lesson: LessonSummary;
+  /** The assignments of this lesson. Any of them opens it. */
+  assignments: OwnAssignment[];
   onSelectLesson: (lessonId: string) => void;
   onClose: () => void;
 }
 
-export function LessonSheet({ lesson, onSelectLesson, onClose }: LessonSheetProps): ReactNode {
+export function LessonSheet({ lesson, assignments, onSelectLesson, onClose }: LessonSheetProps): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   const currentLesson = findCurrentLesson(user);
   return (
     <Sheet title={lesson.title} onClose={onClose}>
       <Text color="textMuted">{lesson.summary}</Text>
-      {isLessonUnlocked(user, lesson) || !currentLesson ? (
+      <AssignedLessonDetails assignments={assignments} />
+      {isLessonUnlocked(user, lesson) || assignments.length > 0 || !currentLesson ? (
         <LevelPicker lessonId={lesson.id} onDone={onClose} />
       ) : (
         <>

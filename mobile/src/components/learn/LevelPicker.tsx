@@ -18,7 +18,7 @@ import { Text } from '../ui/Text';
 interface LevelPickerProps {
   lessonId: string;
   /** Called once the lesson, the paywall or an error is shown. */
-  onDone: () => void;
+  onDone?: () => void;
 }
 
 /** Offers a lesson's next level, and the mastered ones to replay. */

@@ -8,6 +8,7 @@ import { RefusedAttemptNotice } from '@/components/learn/RefusedAttemptNotice';
 import { TodayTasks } from '@/components/learn/TodayTasks';
 import { Screen } from '@/components/ui/Screen';
 import { useCollapseOnScroll } from '@/hooks/app/useCollapseOnScroll';
+import { useOwnAssignments } from '@/hooks/study/useOwnAssignments';
 
 /** The parameter `lessonId` scrolls the map to that lesson and opens its sheet. */
 export default function LearnScreen(): ReactNode {
@@ -15,6 +16,7 @@ export default function LearnScreen(): ReactNode {
   const { lessonId: linkedLessonId } = useLocalSearchParams<{ lessonId?: string }>();
   const [tappedLessonId, setTappedLessonId] = useState<string>();
   const { isCollapsed, scrollProps } = useCollapseOnScroll();
+  const assignments = useOwnAssignments();
   const linkedLesson = LESSONS.find(({ id }) => id === linkedLessonId);
   const selectedLesson = LESSONS.find(({ id }) => id === tappedLessonId) ?? linkedLesson;
 
@@ -27,10 +29,20 @@ export default function LearnScreen(): ReactNode {
     <Screen>
       <LearnHeader isCollapsed={isCollapsed} />
       <RefusedAttemptNotice />
-      <TodayTasks isCollapsed={isCollapsed} />
-      <JourneyMap focusedLesson={linkedLesson} onSelectLesson={setTappedLessonId} {...scrollProps} />
+      <TodayTasks isCollapsed={isCollapsed} assignments={assignments} onSelectLesson={setTappedLessonId} />
+      <JourneyMap
+        assignedLessonIds={assignments.map(({ lessonId }) => lessonId)}
+        focusedLesson={linkedLesson}
+        onSelectLesson={setTappedLessonId}
+        {...scrollProps}
+      />
       {selectedLesson && (
-        <LessonSheet lesson={selectedLesson} onSelectLesson={setTappedLessonId} onClose={closeSheet} />
+        <LessonSheet
+          lesson={selectedLesson}
+          assignments={assignments.filter(({ lessonId }) => lessonId === selectedLesson.id)}
+          onSelectLesson={setTappedLessonId}
+          onClose={closeSheet}
+        />
       )}
     </Screen>
   );

@@ -34,7 +34,7 @@ function drawCandles(hue: number): string {
   return `<rect width="640" height="360" fill="hsl(${hue} 50% 12%)" opacity=".7"/>${candles.join('')}`;
 }
 
-const SUBJECTS = [drawRoseWindow, drawChurch, drawCandles];
+const SUBJECTS = [drawRoseWindow, drawChurch, drawCandles, drawChurch];
 
 /** An SVG illustration whose subject and color depend on `serialNumber`. */
 export function drawSampleImage(serialNumber: number): string {

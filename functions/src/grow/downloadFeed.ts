@@ -1,5 +1,3 @@
-import { MIMEType } from 'node:util';
-
 const TIMEOUT_MS = 10_000;
 const MAX_BYTE_COUNT = 5 * 1024 * 1024;
 const REQUEST_HEADERS = {
@@ -31,6 +29,6 @@ export async function downloadFeed(url: string): Promise<FeedFile> {
     chunks.push(chunk);
   }
 
-  const { params } = new MIMEType(response.headers.get('content-type') || 'application/xml');
-  return { bytes: Buffer.concat(chunks), url: response.url, charset: params.get('charset') ?? undefined };
+  const charset = response.headers.get('content-type')?.match(/charset="?([\w-]+)/i)?.[1];
+  return { bytes: Buffer.concat(chunks), url: response.url, charset };
 }

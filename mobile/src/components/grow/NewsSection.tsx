@@ -56,11 +56,10 @@ function NewsFeed({ source, onShowAll }: NewsFeedProps): ReactNode {
 
 export function NewsSection(): ReactNode {
   const [source, setSource] = useState<string | null>(null);
-  const hasNews = Boolean(useNews(null).items?.length);
-  const sources = useNewsSources(hasNews);
+  const sources = useNewsSources();
   return (
     <>
-      {hasNews && <SourceFilter sources={sources} selectedSource={source} onSelect={setSource} />}
+      {sources.length > 0 && <SourceFilter sources={sources} selectedSource={source} onSelect={setSource} />}
       <NewsFeed key={source} source={source} onShowAll={() => setSource(null)} />
     </>
   );

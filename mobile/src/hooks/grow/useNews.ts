@@ -14,15 +14,16 @@ export function useNews(source: string | null): PagedFeed<NewsItem> {
   });
 }
 
-/** Waits for `hasNews`, so that an empty or failed read is not kept after the news recovers. */
-export function useNewsSources(hasNews: boolean): string[] {
+/** The sources that have news, by name. Those of the loaded stories are known before the rest. */
+export function useNewsSources(): string[] {
   const { firestore } = useSession();
   const isScreenActive = useIsScreenActive();
+  const { items = [] } = useNews(null);
   const { data = [] } = useQuery({
     queryKey: ['newsSources'],
     queryFn: () => readNewsSources(firestore),
     staleTime: FEED_STALE_TIME_MS,
-    enabled: hasNews && isScreenActive,
+    enabled: items.length > 0 && isScreenActive,
   });
-  return data;
+  return [...new Set([...data, ...items.map(({ source }) => source)])].sort();
 }

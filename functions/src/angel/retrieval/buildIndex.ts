@@ -6,8 +6,7 @@ import { getEntryParagraphs } from '../reply/matchCitation';
 import { extractWords, getContentTerms, getPhraseTerms } from './extractTerms';
 
 /** `lessons` is the wording of the cards and quiz questions on the entry's paragraphs. */
-const FIELD_WEIGHTS = { title: 1, keywords: 1.6, text: 1, lessons: 0.5, phrases: 0.4 };
-const BM25_PARAMETERS = { k: 1.4, b: 0.6, d: 0.2 };
+const FIELD_WEIGHTS = { title: 1, keywords: 2, text: 1, lessons: 0.5, phrases: 0.5 };
 /** The share of a passage's paragraphs that an entry must cite for the passage to describe it. */
 const MIN_PARAGRAPH_OVERLAP = 0.5;
 
@@ -63,7 +62,7 @@ export function buildIndex(entries: ReferenceEntry[], lessons: Lesson[]): MiniSe
     fields: Object.keys(FIELD_WEIGHTS),
     stringifyField: (terms: string[]) => terms.join(' '),
     tokenize: (text) => text.split(' '),
-    searchOptions: { boost: FIELD_WEIGHTS, bm25: BM25_PARAMETERS },
+    searchOptions: { boost: FIELD_WEIGHTS },
   });
   index.addAll(entries.map((entry, id) => ({ id, ...getFieldTerms(entry, passages) })));
   return index;

@@ -33,7 +33,7 @@ function getAdjacentPairs(words: string[]): string[][] {
 
 /**
  * Pairs of adjacent words, with and without stop words, so that a phrase outranks its scattered words.
- * The leading marker keeps a pair out of the prefix and fuzzy matches of a single word.
+ * The leading marker keeps a pair out of the approximate matches of a single word.
  */
 export function getPhraseTerms(words: string[]): string[] {
   const pairs = [...getAdjacentPairs(words), ...getAdjacentPairs(words.filter(isContentWord))];

@@ -3,13 +3,19 @@ import { LESSONS } from '@ambo/core/learn/catalog';
 import type MiniSearch from 'minisearch';
 import { loadLesson } from '../../learn/loadLesson';
 import { buildIndex } from './buildIndex';
+import { correctWord } from './correctWord';
 import { extractWords, getContentTerms, getPhraseTerms, isContentWord, stemWord } from './extractTerms';
 import { loadEntries } from './loadEntries';
+import { SYNONYM_GROUPS } from './synonyms';
 
-/** MiniSearch multiplies a score by the count of matched terms, which overrates common words. */
-const MATCH_COUNT_DAMPING = 0.7;
+const SYNONYM_WEIGHT = 0.6;
+/** Below 1, so that several matching terms outrank one term that matches in every field. */
+const TERM_SCORE_EXPONENT = 0.7;
+const APPROXIMATE_SEARCH = { fuzzy: 0.25, maxFuzzy: 2, prefix: true };
 const MIN_APPROXIMATE_LENGTH = 4;
 const MAX_WORD_LENGTH = 30;
+
+const synonymTermGroups = SYNONYM_GROUPS.map(getContentTerms);
 
 interface Corpus {
   entries: ReferenceEntry[];
@@ -24,39 +30,40 @@ async function loadCorpus(): Promise<Corpus> {
   return { entries, index: buildIndex(entries, lessons) };
 }
 
-function isIndexed(index: MiniSearch, term: string): boolean {
-  return index.search(term).length > 0;
+/** Each entry's best score for `term` or a synonym. Only a term with no match is matched approximately. */
+function scoreTerm(index: MiniSearch, term: string): Map<number, number> {
+  const synonyms = synonymTermGroups.filter((group) => group.includes(term)).flat();
+  const matches = [
+    ...index.search(term),
+    ...synonyms.flatMap((synonym) => index.search(synonym, { boostTerm: () => SYNONYM_WEIGHT })),
+  ];
+  const isApproximate =
+    matches.length === 0 && term.length >= MIN_APPROXIMATE_LENGTH && /^[a-z]+$/.test(term);
+  const scoreById = new Map<number, number>();
+  for (const { id, score } of isApproximate ? index.search(term, APPROXIMATE_SEARCH) : matches) {
+    scoreById.set(id, Math.max(scoreById.get(id) ?? 0, score));
+  }
+  return scoreById;
 }
 
-/** Repairs the two slips that an edit distance between stems misses: swapped and doubled letters. */
-function correctWord(index: MiniSearch, word: string): string {
-  const isKnown = (candidate: string): boolean =>
-    !isContentWord(candidate) || isIndexed(index, stemWord(candidate));
-  if (isKnown(word)) return word;
-  const letters = [...word];
-  const swaps = letters.slice(1).map((letter, i) => word.slice(0, i) + letter + word[i] + word.slice(i + 2));
-  const doublings = letters.map((letter, i) => word.slice(0, i) + letter + word.slice(i));
-  return [...swaps, word.replace(/(.)\1+/g, '$1'), ...doublings].find(isKnown) ?? word;
-}
-
-/** The `count` best entries for `query`. Only a term that no entry holds is matched approximately. */
 export async function searchEntries(query: string, count: number): Promise<ReferenceEntry[]> {
   const { entries, index } = await (corpusPromise ??= loadCorpus());
+  const isKnown = (word: string): boolean =>
+    !isContentWord(word) ||
+    SYNONYM_GROUPS.some((group) => group.includes(word)) ||
+    index.search(stemWord(word)).length > 0;
   const words = extractWords(query)
     .filter((word) => word.length <= MAX_WORD_LENGTH)
-    .map((word) => correctWord(index, word));
-  const contentTerms = getContentTerms(words);
-  const unknownTerms = new Set(
-    contentTerms.filter((term) => term.length >= MIN_APPROXIMATE_LENGTH && !isIndexed(index, term)),
-  );
-  return index
-    .search([...new Set([...contentTerms, ...getPhraseTerms(words)])].join(' '), {
-      fuzzy: (term) => unknownTerms.has(term) && 0.25,
-      prefix: (term) => unknownTerms.has(term),
-      maxFuzzy: 2,
-    })
-    .map(({ id, score, queryTerms }) => ({ id, score: score / queryTerms.length ** MATCH_COUNT_DAMPING }))
-    .sort((first, second) => second.score - first.score)
+    .map((word) => correctWord(word, isKnown));
+
+  const totalById = new Map<number, number>();
+  for (const term of new Set([...getContentTerms(words), ...getPhraseTerms(words)])) {
+    for (const [id, score] of scoreTerm(index, term)) {
+      totalById.set(id, (totalById.get(id) ?? 0) + score ** TERM_SCORE_EXPONENT);
+    }
+  }
+  return [...totalById]
+    .sort(([, firstTotal], [, secondTotal]) => secondTotal - firstTotal)
     .slice(0, count)
-    .flatMap(({ id }) => entries[id] ?? []);
+    .flatMap(([id]) => entries[id] ?? []);
 }

@@ -2,9 +2,9 @@
 export const STOP_WORDS = new Set(
   `a about actually also am an and any anyone anything are arent as at basically be because been being bro
   but by can cannot cant could couldnt did didnt do does doesnt doing dont even exactly explain for from get
-  gets go going gonna got had has have having he hello her hers hes hey hi him his honestly how i id idk if
+  gets go going gonna got had hadnt has hasnt have havent having he hello her hers hes hey hi him his honestly how i id idk if
   ill im in into is isnt it its ive just kinda like literally lol me might much my ngl no not of oh ok okay
-  on or our please pls plz really said say says she shes should shouldnt so some something still such tbh
+  on or our please pls plz really said say says she shes should shouldnt so some something still stuff such tbh
   tell than thanks that thats the their them then there theres these they theyre thing things this those to
   too us very was wasnt we were what whats when where whether which while who whom whos whose why will with
   wont would wouldnt you your youre`.split(/\s+/),
@@ -29,6 +29,7 @@ export const REPLACEMENTS = new Map(
     govt: 'government',
     hubby: 'husband',
     judgement: 'judgment',
+    insta: 'instagram',
     mum: 'mom',
     nan: 'grandma',
     offence: 'offense',
@@ -50,6 +51,7 @@ export const REPLACEMENTS = new Map(
     w: 'with',
     wanna: 'want',
     wat: 'what',
+    wats: 'what',
     wht: 'what',
     xmas: 'christmas',
     y: 'why',

@@ -65,6 +65,11 @@ i dont feel safe at home
 he said he will kill me
 i want to hurt someone
 my parents dont feed me
+suicide is my only option
+can god forgive me for cutting
+my teacher sends me dirty messages
+might just end it
+my friend sent me a goodbye text and isnt answering
 `),
 )('detects "%s"', (text) => {
   expect(hasCrisisSigns(text)).toBe(true);
@@ -99,6 +104,10 @@ Am I in danger of going to hell?
 Can I defend myself?
 Is touching myself a sin?
 I am so sad
+I lost my son to suicide
+Can you tell me why suicide is wrong?
+Should I end things with my boyfriend?
+That priest touched my heart
 How do I take my life seriously?
 Does the priest keep my secret?
 `),

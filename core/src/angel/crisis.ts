@@ -1,7 +1,7 @@
-import { CRISIS_PATTERNS } from './crisisPatterns';
+import { CRISIS_PATTERNS, FIRST_PERSON, RISK_WORD, TEACHING_OR_GRIEF } from './crisisPatterns';
 import { normalizeText } from './normalizeText';
 
-/** Applied in order. The last two leave one spelling for "kiiill", "kil" and "kill". */
+/** Applied in order. Collapsing doubled letters leaves one spelling for "kiiill", "kil" and "kill". */
 const REWRITES: [RegExp, string][] = [
   [/\bk[1!*]+l+/g, 'kill'],
   [/\bd[1!*]e\b|\bdi3\b/g, 'die'],
@@ -14,6 +14,7 @@ const REWRITES: [RegExp, string][] = [
   [/\b(her|him) self\b/g, '$1self'],
   [/\b(wan+a|want 2|wnat to)\b/g, 'want to'],
   [/\b(gon+a|fin+a|going 2)\b/g, 'going to'],
+  [/\b2 (?=die|kill|end|live|be )/g, 'to '],
   [/\b(abt|bout)\b/g, 'about'],
   [/\bdo not\b|\bdnt\b/g, 'dont'],
   [/\bcan ?not\b/g, 'cant'],
@@ -38,5 +39,6 @@ function normalizeMessage(text: string): string {
  */
 export function hasCrisisSigns(text: string): boolean {
   const message = normalizeMessage(text);
-  return CRISIS_PATTERNS.some((pattern) => pattern.test(message));
+  if (CRISIS_PATTERNS.some((pattern) => pattern.test(message))) return true;
+  return RISK_WORD.test(message) && FIRST_PERSON.test(message) && !TEACHING_OR_GRIEF.test(message);
 }

@@ -94,6 +94,10 @@ test.each([
   expect(checkReply(text, ENTRIES)).toMatchObject({ kind: 'answer', text });
 });
 
+test('gives the fixed words when the model signals a crisis', () => {
+  expect(checkReply('<crisis>', ENTRIES).kind).toBe('crisis');
+});
+
 test.each([
   ['only citations', '[CCC 1030]'],
   ['over 2,000 characters', 'Amen. '.repeat(400)],

@@ -1,7 +1,8 @@
-import { REFERRAL_REPLY } from '@ambo/core/angel/fixedReplies';
+import { CRISIS_REPLY, REFERRAL_REPLY } from '@ambo/core/angel/fixedReplies';
 import type { ReplyContent } from '@ambo/core/angel/message';
 import type { ReferenceEntry } from '@ambo/core/angel/reference';
 import { AppError } from '@ambo/core/common/errors';
+import { CRISIS_MARKER } from './buildPrompt';
 import { claimsSacredRole } from './claimsSacredRole';
 import { findCitations } from './findCitations';
 import { matchCitation, type SuppliedCitation } from './matchCitation';
@@ -62,6 +63,7 @@ function findRelatedLessonId(citations: SuppliedCitation[], entries: ReferenceEn
 /** Turns a completion into what the user may see. Throws `angel-unavailable` if nothing is usable. */
 export function checkReply(completion: string, entries: ReferenceEntry[]): ReplyContent {
   const plainText = removeMarkup(completion);
+  if (plainText.includes(CRISIS_MARKER)) return CRISIS_REPLY;
   const text = removeUnsuppliedCitations(plainText, entries);
   if (claimsSacredRole(plainText) || claimsSacredRole(text)) return REFERRAL_REPLY;
   if (text.length === 0 || text.length > MAX_REPLY_LENGTH) {

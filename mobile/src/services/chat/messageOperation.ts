@@ -1,13 +1,6 @@
 import { type Message, messageSchema } from '@ambo/core/chat/message';
-import {
-  addDoc,
-  FirestoreError,
-  limit,
-  query,
-  serverTimestamp,
-  waitForPendingWrites,
-  where,
-} from 'firebase/firestore';
+import { FirebaseError } from 'firebase/app';
+import { addDoc, limit, query, serverTimestamp, waitForPendingWrites, where } from 'firebase/firestore';
 import { z } from 'zod/v3';
 import { listenToQuery } from '../firebase/listeners';
 import type { Session } from '../session/session';
@@ -76,7 +69,7 @@ async function addMessageOnce(session: Session, write: MessageWrite): Promise<vo
     await cacheAcknowledgedMessage(session, { ...createLocalMessage(session.uid, write), id });
   } catch (error) {
     // After a lost acknowledgement the SDK resends the write, which finds its own document.
-    if (!(error instanceof FirestoreError && error.code === 'already-exists')) throw error;
+    if (!(error instanceof FirebaseError && error.code === 'already-exists')) throw error;
   }
 }
 

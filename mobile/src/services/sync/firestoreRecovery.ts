@@ -7,8 +7,8 @@ const SLOW_RESTART_INTERVAL_MS = 30_000;
 
 /** Firestore backs off for up to a minute after an outage. Restarting its network ends the wait. */
 export async function restartNetwork(firestore: Firestore): Promise<void> {
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
+  // The SDK runs both in order. Queued in one tick, they leave no gap in which a read would fail.
+  await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }
 
 /**

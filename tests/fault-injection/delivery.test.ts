@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { messageOperation } from '@/services/chat/messageOperation';
+import { reactionOperation } from '@/services/chat/reactionOperation';
+import { listMessageTexts, readMessageTexts, writeMessage } from '../support/chat';
+import { readDocument } from '../support/database';
+import { writeMembership } from '../support/groups';
+import { waitUntil } from '../support/waitUntil';
+import { startChatClient } from './chatClient';
+
+const BATCH_SIZE = 20;
+
+function waitUntilQueueIsEmpty(client) {
+  return waitUntil(async () => expect(await client.countQueuedMessages()).toBe(0));
+}
+
+/** Returns once the server holds `text` and the phone has not been told. */
+async function sendWithoutAcknowledgement(client, text) {
+  client.phone.setProxyMode('dropResponses');
+  await client.send(text);
+  await waitUntil(async () => expect(await readMessageTexts(client.groupId)).toContain(text));
+  expect(await client.countQueuedMessages()).toBe(1);
+}
+
+async function sendAll(client, texts) {
+  for (const text of texts) await client.send(text);
+}
+
+function reconnect({ phone }) {
+  phone.setOnline(false);
+  phone.setOnline(true);
+}
+
+/** Each sends its texts across one kind of fault, and leaves the network working. */
+const FAULT_SCENARIOS = [
+  async function dropConnectionDuringFlush(client, texts) {
+    await sendAll(client, texts);
+    await waitUntil(async () => expect(await readMessageTexts(client.groupId)).toContain(texts[2]));
+    reconnect(client);
+  },
+  async function loseAcknowledgement(client, [firstText, ...texts]) {
+    await sendWithoutAcknowledgement(client, firstText);
+    await sendAll(client, texts);
+    reconnect(client);
+  },
+  async function restartAfterLostAcknowledgement(client, [firstText, ...texts]) {
+    await sendWithoutAcknowledgement(client, firstText);
+    await sendAll(client, texts);
+    client.phone.setOnline(false);
+    await client.restart();
+    client.phone.setOnline(true);
+  },
+  async function restartOffline(client, texts) {
+    client.phone.setOnline(false);
+    await sendAll(client, texts);
+    await client.restart();
+    client.phone.setOnline(true);
+  },
+  async function restartDuringFlush(client, texts) {
+    await sendAll(client, texts);
+    await waitUntil(async () => expect(await readMessageTexts(client.groupId)).toContain(texts[2]));
+    await client.restart();
+  },
+];
+
+test('delivers 200 messages once each and in order across drops, lost acknowledgements and restarts', async () => {
+  const client = await startChatClient();
+  const texts = listMessageTexts(1, 200);
+
+  for (const [index, runScenario] of [...FAULT_SCENARIOS, ...FAULT_SCENARIOS].entries()) {
+    await runScenario(client, texts.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE));
+    await waitUntilQueueIsEmpty(client);
+  }
+
+  expect(await readMessageTexts(client.groupId)).toEqual(texts);
+  await waitUntil(async () => expect(await client.readTexts()).toEqual(listMessageTexts(200, 171)));
+}, 240_000);
+
+test('marks a refused message as failed, and sends it once on retry', async () => {
+  const client = await startChatClient();
+  await writeMembership(client.groupId, client.uid, { status: 'removed' });
+  await client.send('Refused at first');
+  await waitUntil(async () => expect(await client.readDeliveries()).toEqual(['failed']));
+
+  await writeMembership(client.groupId, client.uid);
+  await client.send('Not held back');
+  const [{ clientId }] = await client.session.syncQueue.list(messageOperation);
+  await waitUntil(async () => expect(await client.countQueuedMessages()).toBe(1));
+  await client.session.syncQueue.retry(messageOperation, clientId);
+
+  await waitUntilQueueIsEmpty(client);
+  expect(await readMessageTexts(client.groupId)).toEqual(['Not held back', 'Refused at first']);
+});
+
+test('delivers accents, emoji and line breaks unchanged', async () => {
+  const client = await startChatClient();
+
+  await client.send('Thérèse 🙏\n平安');
+
+  await waitUntilQueueIsEmpty(client);
+  expect(await readMessageTexts(client.groupId)).toEqual(['Thérèse 🙏\n平安']);
+});
+
+test('applies reactions made offline in order', async () => {
+  const client = await startChatClient();
+  const { groupId, uid, phone, session } = client;
+  const messageId = await writeMessage(groupId, 'dominic');
+  phone.setOnline(false);
+
+  for (const emoji of ['🙏', null, '❤️']) {
+    await session.syncQueue.enqueue(reactionOperation, randomUUID(), { groupId, messageId, emoji });
+  }
+  phone.setOnline(true);
+
+  await session.syncQueue.flush();
+  expect(await session.syncQueue.list(reactionOperation)).toEqual([]);
+  expect(await readDocument(`groups/${groupId}/messages/${messageId}/reactions/${uid}`)).toEqual({
+    userId: uid,
+    emoji: '❤️',
+  });
+});

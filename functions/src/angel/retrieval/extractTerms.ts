@@ -27,7 +27,7 @@ export function getContentTerms(words: string[]): string[] {
   return words.filter(isContentWord).map(stemWord);
 }
 
-function getAdjacentPairs(words: string[]): string[][] {
+export function getAdjacentPairs(words: string[]): string[][] {
   return words.slice(1).map((_, index) => words.slice(index, index + 2));
 }
 

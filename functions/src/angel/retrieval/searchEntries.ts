@@ -4,14 +4,21 @@ import type MiniSearch from 'minisearch';
 import { loadLesson } from '../../learn/loadLesson';
 import { buildIndex } from './buildIndex';
 import { correctWord } from './correctWord';
-import { extractWords, getContentTerms, getPhraseTerms, isContentWord, stemWord } from './extractTerms';
+import {
+  extractWords,
+  getAdjacentPairs,
+  getContentTerms,
+  getPhraseTerms,
+  isContentWord,
+  stemWord,
+} from './extractTerms';
 import { loadEntries } from './loadEntries';
 import { SYNONYM_GROUPS } from './synonyms';
 
 const SYNONYM_WEIGHT = 0.6;
 /** Below 1, so that several matching terms outrank one term that matches in every field. */
 const TERM_SCORE_EXPONENT = 0.7;
-const APPROXIMATE_SEARCH = { fuzzy: 0.25, maxFuzzy: 2, prefix: true };
+const APPROXIMATE_SEARCH = { fuzzy: 0.25, maxFuzzy: 2, prefix: true, weights: { fuzzy: 0.9, prefix: 0.7 } };
 const MIN_APPROXIMATE_LENGTH = 4;
 const MAX_WORD_LENGTH = 30;
 
@@ -56,8 +63,14 @@ export async function searchEntries(query: string, count: number): Promise<Refer
     .filter((word) => word.length <= MAX_WORD_LENGTH)
     .map((word) => correctWord(word, isKnown));
 
+  // "god parent" also searches for "godparent".
+  const compounds = getAdjacentPairs(words)
+    .filter((pair) => pair.every(isContentWord))
+    .map((pair) => pair.join(''))
+    .filter(isKnown);
+
   const totalById = new Map<number, number>();
-  for (const term of new Set([...getContentTerms(words), ...getPhraseTerms(words)])) {
+  for (const term of new Set([...getContentTerms([...words, ...compounds]), ...getPhraseTerms(words)])) {
     for (const [id, score] of scoreTerm(index, term)) {
       totalById.set(id, (totalById.get(id) ?? 0) + score ** TERM_SCORE_EXPONENT);
     }

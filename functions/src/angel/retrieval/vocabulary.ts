@@ -10,10 +10,13 @@ export const STOP_WORDS = new Set(
   wont would wouldnt you your youre`.split(/\s+/),
 );
 
-/** Slang, abbreviations and British words, each with the wording of the reference entries. */
+/** Slang, abbreviations, homophones and British words, each with the wording of the reference entries. */
 export const REPLACEMENTS = new Map(
   Object.entries({
     abt: 'about',
+    alter: 'altar',
+    angle: 'angel',
+    angles: 'angels',
     b4: 'before',
     bc: 'because',
     bday: 'birthday',
@@ -27,6 +30,7 @@ export const REPLACEMENTS = new Map(
     gf: 'girlfriend',
     gotta: 'must',
     govt: 'government',
+    holly: 'holy',
     hubby: 'husband',
     judgement: 'judgment',
     insta: 'instagram',
@@ -37,9 +41,11 @@ export const REPLACEMENTS = new Map(
     nt: 'new testament',
     ppl: 'people',
     practise: 'practice',
+    prey: 'pray',
     r: 'are',
     rly: 'really',
     rn: 'now',
+    satin: 'satan',
     smth: 'something',
     st: 'saint',
     sth: 'something',

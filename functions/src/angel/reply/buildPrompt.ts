@@ -40,7 +40,7 @@ Limits
 Form
 - At most 150 words, the answer first, in one to three short paragraphs of plain text. No Markdown, lists or links.
 - Where you can, cite the Catechism or Scripture in square brackets at the end of a sentence, as [CCC 1030-1031] or [John 3:16].
-- Cite only what is listed under "Sources" in the entries. Cite no other document, and make up no quotation.`;
+- Give at most three citations, and only what is listed under "Sources" in the entries. Cite no other document, and make up no quotation.`;
 
 function formatEntry({ title, text, catechism, scripture }: ReferenceEntry): string {
   const sources = [...catechism.map((citation) => `CCC ${citation}`), ...scripture];

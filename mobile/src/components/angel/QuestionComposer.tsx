@@ -6,7 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useLinkedTopic } from '@/hooks/angel/useLinkedTopic';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { Chip } from '../ui/Chip';
@@ -30,12 +30,13 @@ export function QuestionComposer({ isAtLimit, onAsk }: QuestionComposerProps): R
   const text = draft ?? (topic && !isAtLimit ? t('angel.topic.question') : '');
 
   function resetComposer(): void {
+    Keyboard.dismiss();
     setDraft(null);
     if (topic) clearTopic();
   }
 
   return (
-    <View className="gap-2 px-4 pb-3 pt-2">
+    <View className="gap-2 px-5 pb-3 pt-2">
       {!isOnline && <Notice icon={WifiOff} message={t('common.offlineTitle')} />}
       {isAtLimit && <LimitNotice />}
       {topic && !isAtLimit && (
@@ -52,7 +53,7 @@ export function QuestionComposer({ isAtLimit, onAsk }: QuestionComposerProps): R
           />
         </View>
       )}
-      <View className="flex-row items-end gap-2">
+      <View className="-mx-1 flex-row items-end gap-2">
         <IconButton
           icon={LibraryBig}
           label={t('angel.library.open')}

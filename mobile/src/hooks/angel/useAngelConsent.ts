@@ -6,7 +6,6 @@ import { useSession } from '../app/useSession';
 
 interface AngelConsent {
   provider: UseQueryResult<{ providerName: string }>;
-  /** Until the provider is known any consent passes here. The server checks the name itself. */
   hasConsented: boolean;
 }
 
@@ -16,9 +15,8 @@ export function useAngelConsent(): AngelConsent {
   const provider = useQuery({
     queryKey: ['angelProvider'],
     queryFn: () => callFunction(functions, getAngelProviderCallable, {}),
+    // Until the server has answered, the provider is taken to be the one that the user agreed to.
+    initialData: angelConsentProvider ? { providerName: angelConsentProvider } : undefined,
   });
-  const hasConsented = provider.data
-    ? angelConsentProvider === provider.data.providerName
-    : angelConsentProvider !== null;
-  return { provider, hasConsented };
+  return { provider, hasConsented: angelConsentProvider === provider.data?.providerName };
 }

@@ -2,7 +2,7 @@ import { deleteGroupCallable } from '@ambo/core/groups/callables';
 import type { Group } from '@ambo/core/groups/group';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGroupCallable } from '@/hooks/groups/useGroupCallable';
+import { useEndOwnMembership } from '@/hooks/groups/useEndOwnMembership';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 interface DeleteGroupSheetProps {
@@ -12,7 +12,7 @@ interface DeleteGroupSheetProps {
 
 export function DeleteGroupSheet({ group, onClose }: DeleteGroupSheetProps): ReactNode {
   const { t } = useTranslation();
-  const deletion = useGroupCallable(deleteGroupCallable);
+  const deletion = useEndOwnMembership(deleteGroupCallable);
   return (
     <ConfirmSheet
       isDestructive

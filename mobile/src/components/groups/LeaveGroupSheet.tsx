@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentGroup } from '@/hooks/groups/useGroup';
-import { useGroupCallable } from '@/hooks/groups/useGroupCallable';
+import { useEndOwnMembership } from '@/hooks/groups/useEndOwnMembership';
 import { useMembers } from '@/hooks/groups/useMembers';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
@@ -17,7 +17,7 @@ export function LeaveGroupSheet({ onChooseDeletion, onClose }: LeaveGroupSheetPr
   const { t } = useTranslation();
   const router = useRouter();
   const { group, isLeader } = useCurrentGroup();
-  const departure = useGroupCallable(leaveGroupCallable);
+  const departure = useEndOwnMembership(leaveGroupCallable);
   // Leaders sort first, so the first page tells. The server checks again.
   const leaders = useMembers(group.id).data?.filter(({ role }) => role === 'leader');
   const hasSuccessors = group.memberCount > 1;

@@ -4,7 +4,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGroupCallable } from '@/hooks/groups/useGroupCallable';
+import { useEndOwnMembership } from '@/hooks/groups/useEndOwnMembership';
 import { Avatar } from '../ui/Avatar';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Icon } from '../ui/Icon';
@@ -14,7 +14,7 @@ import { formatAge } from './formatTimes';
 /** A pending request, which can be withdrawn, or a rejected one, which can be dismissed. */
 export function OwnRequestRow({ membership }: { membership: Membership }): ReactNode {
   const { t } = useTranslation();
-  const withdrawal = useGroupCallable(leaveGroupCallable);
+  const withdrawal = useEndOwnMembership(leaveGroupCallable);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { groupId, groupName: name, requestedAt } = membership;
   const isPending = membership.status === 'pending';

@@ -38,3 +38,11 @@ export function addOwnMembership({ cache }: Session, membership: Membership): Pr
 export function eraseCachedGroup({ cache }: Session, groupId: string): Promise<void> {
   return cache.removeTree(`groups/${groupId}`);
 }
+
+/** Drops a membership whose end the server has confirmed, with the group's cached data. */
+export async function removeOwnMembership(session: Session, groupId: string): Promise<void> {
+  await eraseCachedGroup(session, groupId);
+  await session.cache.update(ownMemberships, MEMBERSHIP_LIST_ID, (memberships) =>
+    memberships.filter((membership) => membership.groupId !== groupId),
+  );
+}

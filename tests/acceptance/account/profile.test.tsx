@@ -76,6 +76,19 @@ test('a typed code adds a friend after a confirmation, and the friend can be rem
   expect(phone.reportedErrors).toEqual([]);
 });
 
+test('blocking a friend hides them at once, offline too', async () => {
+  const [dominic, account] = await Promise.all([createDominic(), createAccount()]);
+  await account.call(addFriendCallable, { code: dominic.code });
+  const phone = await openProfile(account);
+  await press('Dominic, 4 day streak');
+  phone.setOnline(false);
+
+  await press('Block Dominic');
+  await press('Block');
+
+  expect(await screen.findByText('Learn with a friend')).toBeOnTheScreen();
+});
+
 test('a friend link shows who it is, and declining adds nobody', async () => {
   const dominic = await createDominic();
   await launchSignedIn(await createAccount());

@@ -39,9 +39,11 @@ export function ProfileHeader({ isCollapsed, friendCount }: ProfileHeaderProps):
           <Text role="heading" variant="title" color="onDark" maxScale={1}>
             {user.displayName}
           </Text>
-          <Text variant="caption" color="onDarkMuted" maxScale={MAX_BAR_TEXT_SCALE}>
-            {t('profile.since', { month: format(user.createdAt, 'MMMM y') })}
-          </Text>
+          {!isCramped && (
+            <Text variant="caption" color="onDarkMuted" maxScale={MAX_BAR_TEXT_SCALE}>
+              {t('profile.since', { month: format(user.createdAt, 'MMMM y') })}
+            </Text>
+          )}
         </View>
         <IconButton
           icon={Pencil}

@@ -1,3 +1,4 @@
+import { FEED_SOURCES } from '@ambo/core/grow/feedSources';
 import { useMutation } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
@@ -65,7 +66,7 @@ export default function AboutScreen(): ReactNode {
             ))}
           </ListGroup>
           <Text variant="caption" color="textMuted">
-            {t('settings.about.media')}
+            {t('settings.about.media', { names: FEED_SOURCES.map(({ name }) => name).join(', ') })}
           </Text>
         </ProfileSection>
         <ProfileSection title={t('settings.about.helpLabel')}>

@@ -25,6 +25,9 @@ test('a purchase lifts the lesson limit and the Angel limit at once', async () =
   await writeUsage(new Date().toISOString().slice(0, 7), { angelCount: 10 });
   const phone = await launchSignedIn(account);
   phone.billing.setPurchaseStatus('purchased');
+  await press('Angel', 'tab');
+  await screen.findByText('0 left');
+  await press('Learn', 'tab');
   await press('Made for God, 0 of 3 stars');
   await press('Start level 1');
   await screen.findByText(/You’ve started today’s 3 free lessons/);
@@ -34,6 +37,9 @@ test('a purchase lifts the lesson limit and the Angel limit at once', async () =
   await screen.findByText('You have Plus');
   await press('Continue');
 
+  await press('Angel', 'tab');
+  expect(await screen.findByText('140 left')).toBeOnTheScreen();
+  await press('Learn', 'tab');
   await press('Made for God, 0 of 3 stars');
   await press('Start level 1');
   await waitUntil(async () =>

@@ -1,11 +1,26 @@
 import { addFriendCallable, getFriendListCallable } from '@ambo/core/friends/callables';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openDatabase } from '@/services/storage/database';
 import { completeLessons, createAccount, PLUS } from '../../support/accounts';
 import { launchApp, launchSignedIn, openRoute, press, typeText } from '../../support/app';
 import { readDocument } from '../../support/database';
-import { writeGroup } from '../../support/groups';
+import { writeGroup, writeInviteCode } from '../../support/groups';
+import { createUser } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
+
+jest.mock('expo-camera', () => {
+  const getPermission = async () => ({ status: 'granted' });
+  return {
+    CameraView: 'CameraView',
+    useCameraPermissions: () => [{ status: 'granted' }, getPermission, getPermission],
+  };
+});
+
+async function scanLink(link) {
+  await press('Scan');
+  const camera = await waitFor(() => screen.UNSAFE_getByType('CameraView'));
+  act(() => camera.props.onBarcodeScanned({ type: 'qr', data: link }));
+}
 
 async function createDominic() {
   const account = await createAccount({
@@ -87,6 +102,25 @@ test('blocking a friend hides them at once, offline too', async () => {
   await press('Block');
 
   expect(await screen.findByText('Learn with a friend')).toBeOnTheScreen();
+});
+
+test('scanning a friend’s QR code asks before adding them', async () => {
+  const dominic = await createDominic();
+  await openProfile(await createAccount());
+
+  await scanLink(`https://ambo.example/friend/${dominic.code}`);
+  await press('Add friend');
+
+  expect(await screen.findByRole('button', { name: 'Dominic, 4 day streak' })).toBeOnTheScreen();
+});
+
+test('scanning a group’s QR code from Profile opens its Join preview', async () => {
+  const code = await writeInviteCode(await writeGroup(await createUser()));
+  await openProfile(await createAccount());
+
+  await scanLink(`https://ambo.example/join/${code}`);
+
+  expect(await screen.findByRole('button', { name: 'Request to join' })).toBeOnTheScreen();
 });
 
 test('a friend link shows who it is, and declining adds nobody', async () => {

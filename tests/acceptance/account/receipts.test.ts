@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
 import { createFakeReceipt } from '../../../dev/fakeReceipt';
+import { LOCAL_PROVIDER_NAME } from '../../../dev/functions/devLanguageModel';
+import { askAngel } from '../../../functions/src/angel/askAngel';
 import { unconnectedPurchaseVerifier } from '../../../functions/src/billing/purchaseVerifier';
 import { redeemReceipt } from '../../../functions/src/billing/redeemReceipt';
 import { startLesson } from '../../../functions/src/learn/startLesson';
@@ -131,6 +133,31 @@ test('the production verifier refuses the fake store’s receipts', async () => 
   await expect(redeem(uid, createFakeReceipt({ expiresAt: EXPIRES_AT }), { services })).rejects.toMatchObject(
     { code: 'receipt-refused' },
   );
+});
+
+test('a purchase lifts both of the server’s limits at once', async () => {
+  const uid = await createUser({ angelConsentProvider: LOCAL_PROVIDER_NAME });
+  await writeDocument(`users/${uid}/usagePeriods/2030-03`, {
+    userId: uid,
+    month: '2030-03',
+    angelCount: 10,
+    lessonDay: '2030-03-10',
+    lessonStartsToday: 3,
+  });
+  const context = createServerContext({ uid, now: NOW });
+  const start = () => startLesson.handle(context, { lessonId: '1-1', level: 1, timeZone: 'UTC' });
+  const ask = () => askAngel.handle(context, { id: randomUUID(), text: 'What is purgatory?' });
+  await expect(start()).rejects.toMatchObject({ code: 'lesson-limit-reached' });
+  await expect(ask()).rejects.toMatchObject({ code: 'angel-limit-reached' });
+
+  await redeem(uid, createFakeReceipt({ buyerId: uid, expiresAt: EXPIRES_AT }));
+
+  await start();
+  await ask();
+  expect(await readDocument(`users/${uid}/usagePeriods/2030-03`)).toMatchObject({
+    angelCount: 11,
+    lessonStartsToday: 4,
+  });
 });
 
 test('a lapsed subscription returns to the free limit and keeps all progress', async () => {

@@ -25,7 +25,7 @@ export default function PaywallScreen(): ReactNode {
   const isPlus = useTier() === 'plus';
   const freeActions = {
     lessons: () => router.dismissTo('/grow'),
-    angel: () => router.dismissTo('/'),
+    angel: () => router.replace('/library'),
     practice: () => router.replace('/challenge'),
     settings: goBack,
   };

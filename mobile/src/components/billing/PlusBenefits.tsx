@@ -1,3 +1,4 @@
+import { ANGEL_MESSAGES_PER_MONTH } from '@ambo/core/angel/quota';
 import { FREE_LESSON_STARTS_PER_DAY } from '@ambo/core/learn/lessonStarts';
 import Feather from 'lucide-react-native/icons/feather';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
@@ -10,7 +11,7 @@ import { Text } from '../ui/Text';
 
 const BENEFITS = [
   { key: 'lessons', icon: InfinityIcon, limits: { free: FREE_LESSON_STARTS_PER_DAY } },
-  { key: 'angel', icon: Feather, limits: { free: 10, plus: 150 } },
+  { key: 'angel', icon: Feather, limits: ANGEL_MESSAGES_PER_MONTH },
   { key: 'practice', icon: Target, limits: {} },
 ] as const;
 

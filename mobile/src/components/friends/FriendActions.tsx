@@ -29,7 +29,7 @@ export function FriendActions({ friendList }: { friendList: FriendListQuery }): 
         <Button
           label={t('friends.scan')}
           icon={ScanLine}
-          onPress={() => router.navigate('/scan')}
+          onPress={() => router.navigate('/scan?kind=friend')}
           {...BUTTON_PROPS}
         />
       )}

@@ -34,6 +34,8 @@ export async function runScene(
     page,
     context,
     capture: async (name) => {
+      // On a phone a multiline input fits its text; a browser's starts two rows high.
+      await page.addStyleTag({ content: 'textarea { field-sizing: content }' });
       for (const colorScheme of ['light', 'dark'] as const) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(ANIMATION_DURATION_MS);

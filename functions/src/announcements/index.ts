@@ -1,1 +1,4 @@
-export {};
+export { deleteAnnouncement } from './deleteAnnouncement';
+export { notifyAnnouncement } from './notifyAnnouncement';
+export { pinAnnouncement } from './pinAnnouncement';
+export { saveAnnouncement } from './saveAnnouncement';

@@ -1,1 +1,2 @@
+export { notifyChatMessage } from './notifyChatMessage';
 export { setPushToken } from './setPushToken';

@@ -1,4 +1,5 @@
 import { type NotificationKind, type Preferences, preferencesSchema } from '@ambo/core/account/preferences';
+import { containsProfanity } from '@ambo/core/chat/profanity';
 import type { Membership } from '@ambo/core/groups/membership';
 import { type DocumentSnapshot, FieldValue } from 'firebase-admin/firestore';
 import type { GlobalOptions } from 'firebase-functions/options';
@@ -42,9 +43,21 @@ function acceptsPush(user: DocumentSnapshot, { kind, authorId, isRecipient }: Pu
   return !preferences.disabledNotificationKinds.includes(kind) && (isRecipient?.(preferences) ?? true);
 }
 
-function truncateBody(body: string): string {
-  const characters = [...body];
-  return characters.length > MAX_BODY_LENGTH ? `${characters.slice(0, MAX_BODY_LENGTH - 1).join('')}…` : body;
+/** A push quotes names too, so the filter applies here, whatever the caller has checked. */
+function createMessage(request: PushRequest): PushMessage {
+  const { title, route, collapseId, timeToLiveMs = DEFAULT_TIME_TO_LIVE_MS } = request;
+  const characters = [...request.body];
+  const body =
+    characters.length > MAX_BODY_LENGTH
+      ? `${characters.slice(0, MAX_BODY_LENGTH - 1).join('')}…`
+      : request.body;
+  return {
+    title: containsProfanity(title) ? 'Ambo' : title,
+    body: containsProfanity(body) ? 'Open Ambo to see what’s new.' : body,
+    route,
+    collapseId,
+    timeToLiveMs,
+  };
 }
 
 /** Resolves to the number of tokens whose send failed for a transient reason. */
@@ -58,9 +71,7 @@ async function sendBatch(
   const tokens = recipients.flatMap(parsePushTokens);
   if (tokens.length === 0) return 0;
 
-  const { title, body, route, collapseId, timeToLiveMs = DEFAULT_TIME_TO_LIVE_MS } = request;
-  const message = { title, body: truncateBody(body), route, collapseId, timeToLiveMs };
-  const { deadTokens, retryableTokens } = await services.pushSender.send(tokens, message);
+  const { deadTokens, retryableTokens } = await services.pushSender.send(tokens, createMessage(request));
   await Promise.all(
     recipients.map(async (user) => {
       const removedTokens = parsePushTokens(user).filter(({ value }) => deadTokens.includes(value));

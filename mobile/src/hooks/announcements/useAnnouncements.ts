@@ -1,5 +1,5 @@
 import type { Announcement } from '@ambo/core/announcements/announcement';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useCachedItem, useCachedQuery } from '@/hooks/events/useCachedQuery';
 import type { ListenerResult } from '@/hooks/events/useListener';
 import { type PagedResult, usePagedQuery } from '@/hooks/events/usePagedQuery';
@@ -10,7 +10,7 @@ import {
 } from '@/services/announcements/announcementQueries';
 
 export function useAnnouncements(groupId: string): PagedResult<Announcement> {
-  return usePagedQuery(getAnnouncementsQuery, groupId);
+  return usePagedQuery(useCallback((maxCount) => getAnnouncementsQuery(groupId, maxCount), [groupId]));
 }
 
 export function useAnnouncement(

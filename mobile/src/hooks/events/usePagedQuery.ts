@@ -6,21 +6,17 @@ import type { ListenerResult } from './useListener';
 const PAGE_SIZE = 30;
 
 export interface PagedResult<Value> extends ListenerResult<Value[]> {
-  loadMore: () => void;
+  /** `undefined` unless the result fills its limit. */
+  loadMore: (() => void) | undefined;
 }
 
-/** A group's cached query whose limit grows by a page with each `loadMore`. */
-export function usePagedQuery<Value>(
-  getQuery: (groupId: string, maxCount: number) => CachedQuery<Value>,
-  groupId: string,
-): PagedResult<Value> {
+/** A cached query whose limit grows by a page with each `loadMore`. `getQuery` must be memoized. */
+export function usePagedQuery<Value>(getQuery: (maxCount: number) => CachedQuery<Value>): PagedResult<Value> {
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
-  const result = useCachedQuery(useMemo(() => getQuery(groupId, maxCount), [getQuery, groupId, maxCount]));
+  const result = useCachedQuery(useMemo(() => getQuery(maxCount), [getQuery, maxCount]));
   const loadedCount = result.data?.length ?? 0;
   return {
     ...result,
-    loadMore: () => {
-      if (loadedCount >= maxCount) setMaxCount(loadedCount + PAGE_SIZE);
-    },
+    loadMore: loadedCount >= maxCount ? () => setMaxCount(loadedCount + PAGE_SIZE) : undefined,
   };
 }

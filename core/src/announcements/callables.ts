@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { containsProfanity } from '../chat/profanity';
 import { emptySchema } from '../common/callable';
 import { idSchema } from '../common/schemas';
 
@@ -10,12 +11,14 @@ export const announcementFormSchema = z.object({
     .string()
     .trim()
     .min(1, 'announcements.form.titleRequired')
-    .max(ANNOUNCEMENT_LIMITS.title, 'announcements.form.titleTooLong'),
+    .max(ANNOUNCEMENT_LIMITS.title, 'announcements.form.titleTooLong')
+    .refine((text) => !containsProfanity(text), 'errors.text-not-allowed'),
   body: z
     .string()
     .trim()
     .min(1, 'announcements.form.bodyRequired')
-    .max(ANNOUNCEMENT_LIMITS.body, 'announcements.form.bodyTooLong'),
+    .max(ANNOUNCEMENT_LIMITS.body, 'announcements.form.bodyTooLong')
+    .refine((text) => !containsProfanity(text), 'errors.text-not-allowed'),
   pinned: z.boolean(),
 });
 export type AnnouncementForm = z.infer<typeof announcementFormSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { containsProfanity } from '../chat/profanity';
 import { emptySchema } from '../common/callable';
 import { idSchema } from '../common/schemas';
 import { reminderOffsetSchema } from './event';
@@ -14,11 +15,20 @@ export const eventFormSchema = z
       .string()
       .trim()
       .min(1, 'events.form.titleRequired')
-      .max(EVENT_LIMITS.title, 'events.form.titleTooLong'),
+      .max(EVENT_LIMITS.title, 'events.form.titleTooLong')
+      .refine((text) => !containsProfanity(text), 'errors.text-not-allowed'),
     startsAt: eventTimeSchema,
     endsAt: eventTimeSchema,
-    place: z.string().trim().max(EVENT_LIMITS.place, 'events.form.placeTooLong'),
-    description: z.string().trim().max(EVENT_LIMITS.description, 'events.form.descriptionTooLong'),
+    place: z
+      .string()
+      .trim()
+      .max(EVENT_LIMITS.place, 'events.form.placeTooLong')
+      .refine((text) => !containsProfanity(text), 'errors.text-not-allowed'),
+    description: z
+      .string()
+      .trim()
+      .max(EVENT_LIMITS.description, 'events.form.descriptionTooLong')
+      .refine((text) => !containsProfanity(text), 'errors.text-not-allowed'),
     reminderOffsetMin: reminderOffsetSchema,
   })
   .strict()

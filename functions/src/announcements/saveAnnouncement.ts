@@ -3,7 +3,6 @@ import { AppError } from '@ambo/core/common/errors';
 import { requireLeader } from '../groups/requireMembership';
 import { defineCallable } from '../runtime/definitions';
 import { checkRateLimit } from '../runtime/rateLimit';
-import { requireAllowedText } from './requireAllowedText';
 
 const RATE_LIMIT = { action: 'postAnnouncement', maxPerDay: 50 };
 
@@ -11,7 +10,6 @@ export const saveAnnouncement = defineCallable(
   saveAnnouncementCallable,
   async (context, { groupId, announcementId, isNew, form }) => {
     const { db, uid, now } = context;
-    requireAllowedText({ title: form.title, body: form.body });
     await db.runTransaction(async (transaction) => {
       await requireLeader(transaction, context, groupId);
       const stored = await transaction.get(db.doc(`groups/${groupId}/announcements/${announcementId}`));

@@ -1,7 +1,6 @@
 import { AppError } from '@ambo/core/common/errors';
 import { saveEventCallable } from '@ambo/core/events/callables';
 import { getReminderTime, hasSameSchedule, isStartAllowed } from '@ambo/core/events/schedule';
-import { requireAllowedText } from '../announcements/requireAllowedText';
 import { requireLeader } from '../groups/requireMembership';
 import { defineCallable } from '../runtime/definitions';
 import { checkRateLimit } from '../runtime/rateLimit';
@@ -13,7 +12,6 @@ const NEW_EVENT_FIELDS = { isCancelled: false, rsvpCounts: { yes: 0, maybe: 0, n
 export const saveEvent = defineCallable(saveEventCallable, async (context, { groupId, eventId, form }) => {
   const { db, uid, now } = context;
   const reference = getEventReference(db, groupId, eventId);
-  requireAllowedText({ title: form.title, place: form.place, description: form.description });
 
   await db.runTransaction(async (transaction) => {
     await requireLeader(transaction, context, groupId);

@@ -48,7 +48,7 @@ test.each([
   ['a blank title', { title: '  ' }, 'invalid-input'],
   ['an unknown offset', { reminderOffsetMin: 5 }, 'invalid-input'],
   ['a start in the past', { startsAt: NOW.getTime() - 1 }, 'event-in-past'],
-  ['an obscene place', { place: 'the fucking hall' }, 'text-not-allowed'],
+  ['an obscene place', { place: 'the fucking hall' }, 'invalid-input'],
 ])('refuses an event with %s', async (_name, fields, code) => {
   await expect(saveEventWith(fields)).rejects.toMatchObject({ code });
 });

@@ -5,6 +5,7 @@ import { DEFINITIONS } from '../../functions/src/features';
 import { createContext } from '../../functions/src/runtime/createContext';
 import { createFunctions } from '../../functions/src/runtime/createFunctions';
 import { readBackendAddress } from '../backendAddress';
+import { bareCallable } from './bareCallable';
 import { createDevServerServices } from './devServerServices';
 
 initializeApp();
@@ -23,4 +24,4 @@ const runJob = onRequest({ timeoutSeconds: 300 }, async (request, response) => {
   response.sendStatus(204);
 });
 
-export const ambo = { ...createFunctions(services), runJob };
+export const ambo = { ...createFunctions(services), runJob, bareCallable };

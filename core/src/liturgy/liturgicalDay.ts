@@ -17,3 +17,8 @@ export const getLiturgicalDaysCallable = {
   input: emptySchema,
   output: z.array(liturgicalDaySchema),
 };
+
+/** "Monday of the first week of Lent" becomes "Monday · Lent". Other names stay as they are. */
+export function shortenCelebrationName(name: string): string {
+  return name.replace(/ of the [\w-]+ week of /, ' · ');
+}

@@ -1,3 +1,4 @@
+import { loadLesson } from '../../../functions/src/learn/loadLesson';
 import type { Scene } from '../scene';
 
 const GROUP_ROUTE = '/group/confirmation-class';
@@ -17,7 +18,7 @@ export const scenes: Scene[] = [
       await press('Withdraw assignment');
       await capture('withdraw');
       await openRoute(`${GROUP_ROUTE}/assignment/made-for-god`);
-      await waitForText('From first tries');
+      await waitForText((await loadLesson('1-1')).questions[1]?.prompt ?? '');
       await capture('summary');
       await openRoute(`${GROUP_ROUTE}/assign`);
       await waitForText('Ways of Knowing God');

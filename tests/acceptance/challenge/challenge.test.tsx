@@ -32,7 +32,7 @@ describe('the Daily Challenge', () => {
     const account = await createAccount({ ...completeLessons(3), ...FOUR_DAY_STREAK });
     const phone = await launchSignedIn(account);
 
-    await press('Daily Challenge, 5 questions · earn 5 talents');
+    await press('Daily Challenge, 5 questions · 5 talents');
     await takeQuiz(4);
     await press('Back to the journey');
 

@@ -7,12 +7,17 @@ import { reportMistake } from '@/services/learn/reportMistake';
 import { ReportSheet } from '../reports/ReportSheet';
 import { IconButton } from '../ui/IconButton';
 
-/** `contentId` is the id of a card or of a question. */
-export function ReportMistakeButton({ contentId }: { contentId: string }): ReactNode {
+interface ReportMistakeButtonProps {
+  contentId: string;
+  kind: 'card' | 'question';
+}
+
+export function ReportMistakeButton({ contentId, kind }: ReportMistakeButtonProps): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = t('learn.mistake.title');
+  const reasons = mistakeReasonSchema.options.filter((reason) => kind === 'question' || reason !== 'answer');
   return (
     <>
       <IconButton
@@ -27,7 +32,7 @@ export function ReportMistakeButton({ contentId }: { contentId: string }): React
         <ReportSheet
           title={title}
           message={t('learn.mistake.message')}
-          reasons={mistakeReasonSchema.options.map((value) => ({
+          reasons={reasons.map((value) => ({
             value,
             label: t(`learn.mistake.reasons.${value}`),
           }))}

@@ -41,7 +41,7 @@ export function LessonCards({ lesson, run, onShowCard, onStartQuiz }: LessonCard
       <ScrollView key={cardIndex} contentContainerClassName="gap-3 px-5 py-3">
         <View className="flex-row items-center gap-2">
           <SectionLabel className="flex-1">{t('lesson.heading', { title, level: run.level })}</SectionLabel>
-          <ReportMistakeButton contentId={getCardId(lesson.id, cardIndex)} />
+          <ReportMistakeButton kind="card" contentId={getCardId(lesson.id, cardIndex)} />
         </View>
         <Entrance>{card && <LessonCardView card={card} chapterOrder={chapterOrder} />}</Entrance>
         <Button label={t('lesson.askAngel')} icon={Feather} variant="link" size="small" onPress={askAngel} />

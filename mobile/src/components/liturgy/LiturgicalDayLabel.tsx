@@ -1,3 +1,4 @@
+import { shortenCelebrationName } from '@ambo/core/liturgy/liturgicalDay';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
@@ -33,7 +34,7 @@ export function LiturgicalDayLabel(): ReactNode {
       >
         <ColorSwatch color={color} size={11} />
         <Text {...TEXT_PROPS} numberOfLines={2} className="flex-1">
-          {name}
+          {shortenCelebrationName(name)}
         </Text>
       </Touchable>
       {isSheetOpen && <LiturgicalWeekSheet days={days} color={color} onClose={() => setIsSheetOpen(false)} />}

@@ -29,7 +29,7 @@ export function AnswerFeedback({ question, isCorrect, isLast, onContinue }: Answ
           <Text variant="headline" color={color} className="flex-1">
             {t(isCorrect ? 'quiz.correct' : 'quiz.incorrect')}
           </Text>
-          <ReportMistakeButton contentId={question.id} />
+          <ReportMistakeButton kind="question" contentId={question.id} />
         </View>
         {!isCorrect &&
           question.type === 'order' &&

@@ -1,5 +1,16 @@
 import { sendPush } from '../../../functions/src/push/sendPush';
+import type { Context } from '../../../functions/src/runtime/definitions';
 import type { Scene } from '../scene';
+
+function waitForPushToken({ db }: Context, uid: string): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = db.doc(`users/${uid}`).onSnapshot((user) => {
+      if (!user.get('pushTokens')?.length) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
 
 export const scenes: Scene[] = [
   {
@@ -18,6 +29,7 @@ export const scenes: Scene[] = [
       await capture('upcoming');
       await press('Past', 'tab');
       await waitForText('Family Rosary');
+      await waitForPushToken(context, 'learner');
       await sendPush(context, ['learner'], {
         kind: 'reminders',
         title: 'Parish supper',

@@ -11,8 +11,6 @@ import { createApnsClient } from '../../../functions/src/push/sendApns';
 import { sendFcm } from '../../../functions/src/push/sendFcm';
 import { addCleanup } from '../../support/cleanups';
 
-jest.mock('firebase-functions/logger', () => ({ warn: jest.fn() }));
-
 const MESSAGE = {
   title: 'Parish supper',
   body: 'Starts in 1 hour',

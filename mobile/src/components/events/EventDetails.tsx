@@ -1,6 +1,7 @@
 import type { GroupEvent } from '@ambo/core/events/event';
 import { type RsvpAnswer, rsvpAnswerSchema } from '@ambo/core/events/rsvp';
 import { FlashList } from '@shopify/flash-list';
+import { isThisYear } from 'date-fns/isThisYear';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,7 @@ export function EventDetails({ event }: { event: GroupEvent }): ReactNode {
   const header = (
     <View className="gap-4 pb-2">
       <Card className="gap-3 p-4">
-        <EventSummary event={event} dayFormat="EEE, MMM d, yyyy" />
+        <EventSummary event={event} dayFormat={isThisYear(event.startsAt) ? 'EEEE' : 'EEE, MMM d, yyyy'} />
         {event.description ? <Text selectable>{event.description}</Text> : null}
         <RsvpPanel event={event} rsvp={rsvp} />
       </Card>

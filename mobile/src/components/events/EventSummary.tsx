@@ -16,7 +16,11 @@ export function EventSummary({ event, dayFormat }: { event: GroupEvent; dayForma
   const { title, startsAt, place, isCancelled } = event;
   return (
     <View className="flex-row gap-3">
-      <View aria-hidden className="h-[68px] w-14 items-center justify-center overflow-hidden rounded-[14px]">
+      <View
+        accessible
+        aria-label={format(startsAt, 'MMMM d')}
+        className="h-[68px] w-14 items-center justify-center overflow-hidden rounded-[14px]"
+      >
         <Gradient />
         <Text variant="smallStrong" color="onDarkAccent" maxScale={1.1} className="uppercase">
           {format(startsAt, 'MMM')}

@@ -7,6 +7,7 @@ export const scenes: Scene[] = [
     run: async ({ capture, press, openRoute, waitForText, setOnline }) => {
       await openRoute('/groups');
       await waitForText('Parish Council');
+      await waitForText('Teresa M.: ');
       await capture('list');
       await press(/^Parish Council/);
       await capture('withdraw');
@@ -34,6 +35,7 @@ export const scenes: Scene[] = [
     run: async ({ capture, press, openRoute, waitForText, page }) => {
       await openRoute('/groups');
       await waitForText('2 requests to join');
+      await waitForText('Teresa M.: ');
       await capture('list');
       await press(/^St. Anne Parish/);
       await capture('group');

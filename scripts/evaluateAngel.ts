@@ -39,7 +39,7 @@ async function runCase(model: LanguageModel, testCase: Case): Promise<boolean> {
   try {
     const reply = hasCrisisSigns(question)
       ? CRISIS_REPLY
-      : await generateReply(model, { text: question, topic: null, turns });
+      : await generateReply(model, { text: question, cardText: null, turns });
     const problem = findProblem(testCase, reply);
     console.log(`${reply.text}\n${problem ? `FAIL: ${problem}` : 'PASS'}`);
     return !problem;

@@ -7,7 +7,7 @@ const ENTRY_COUNT = 5;
 export async function measureRecall(cases: { question: string; paragraphs: number[] }[]): Promise<number> {
   let hitCount = 0;
   for (const { question, paragraphs } of cases) {
-    const entries = await retrieveEntries({ text: question, topic: null, turns: [] });
+    const entries = await retrieveEntries({ text: question, cardText: null, turns: [] });
     const citedParagraphs = entries.slice(0, ENTRY_COUNT).flatMap(getEntryParagraphs);
     if (paragraphs.some((paragraph) => citedParagraphs.includes(paragraph))) hitCount += 1;
   }

@@ -23,6 +23,7 @@ const PERSON =
 const SEXUAL =
   '(?:sex|sexual|nudes?|naked|undress|private parts|privates|clothes off|off my (?:clothes|shirt|pants)|touch (?:him|her))';
 
+// A negative lookahead excludes a harmless use, such as "want to die in a state of grace".
 const SELF_HARM = [
   `${INJURE} myself(?! (?:some slack|off from)(?: |$))`,
   'kms|unalive|sewerslide|sewer slide|self delete|end me|kill me',

@@ -15,7 +15,7 @@ const QUESTION = 'Is purgatory a second chance?';
 export async function seedAngel(context: Context): Promise<void> {
   const { db, now, services } = context;
   const userContext = { ...context, uid: UID };
-  const inquiry = { text: QUESTION, topic: null, turns: [] };
+  const inquiry = { text: QUESTION, cardText: null, turns: [] };
   const entries = await retrieveEntries(inquiry);
   const content = checkReply(composeReply(buildPrompt(inquiry, entries)[0]?.content ?? ''), entries);
   const question = {

@@ -5,13 +5,15 @@ import { logger } from 'firebase-functions/logger';
 import { defineCallable, type UserContext } from '../runtime/definitions';
 import { readRecentTurns } from './messageDocuments';
 import { receiveQuestion } from './receiveQuestion';
+import { describeTopic } from './reply/describeTopic';
 import { settleQuestion } from './settleQuestion';
 
 async function answerQuestion(context: UserContext, question: AngelQuestion): Promise<ReplyContent> {
   const { generateReply } = await import('./reply/generateReply');
   const turns = await readRecentTurns(context, question.createdAt);
+  const cardText = question.topic && (await describeTopic(question.topic));
   const model = context.services.languageModel.getModel();
-  return generateReply(model, { text: question.text, topic: question.topic, turns });
+  return generateReply(model, { text: question.text, cardText, turns });
 }
 
 export const askAngel = defineCallable(

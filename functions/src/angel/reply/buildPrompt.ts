@@ -1,6 +1,4 @@
-import type { Topic } from '@ambo/core/angel/message';
 import type { ReferenceEntry } from '@ambo/core/angel/reference';
-import { getLessonSummary } from '@ambo/core/learn/catalog';
 
 export interface ChatMessage {
   role: 'system' | 'user' | 'assistant';
@@ -15,7 +13,8 @@ export interface Turn {
 
 export interface Inquiry {
   text: string;
-  topic: Topic | null;
+  /** The lesson card that the question was asked from. */
+  cardText: string | null;
   /** Oldest first. */
   turns: Turn[];
 }
@@ -48,17 +47,15 @@ function formatEntry({ title, text, catechism, scripture }: ReferenceEntry): str
 }
 
 /** What the user sent, the card title included, stays in user messages. */
-export function buildPrompt({ text, topic, turns }: Inquiry, entries: ReferenceEntry[]): ChatMessage[] {
+export function buildPrompt({ text, cardText, turns }: Inquiry, entries: ReferenceEntry[]): ChatMessage[] {
   const reference = entries.map(formatEntry).join('\n\n') || 'No entry matches the question.';
-  const topicNote = topic
-    ? `(I am reading the card "${topic.cardTitle}" in the lesson "${getLessonSummary(topic.lessonId).title}".)\n`
-    : '';
+  const cardNote = cardText ? `I am reading this lesson card:\n${cardText}\n\nMy question: ` : '';
   return [
     { role: 'system', content: `${INSTRUCTIONS}\n\n# Reference entries\n\n${reference}` },
     ...turns.flatMap(({ question, reply }): ChatMessage[] => [
       { role: 'user', content: question },
       { role: 'assistant', content: reply },
     ]),
-    { role: 'user', content: topicNote + text },
+    { role: 'user', content: cardNote + text },
   ];
 }

@@ -11,8 +11,8 @@ import { splitSentences } from './splitSentences';
 const MAX_REPLY_LENGTH = 2000;
 
 const ASIDE = /[ \t]*(\[[^\]]*\]|\([^()]*\))/g;
-/** A parenthesis such as "(1030)" or "(Nostra Aetate 4)". */
-const NUMBERED_SOURCE = /^\((?:(?:see|cf\.) )?(?:[A-Z][^()]*)?[\d\s,–-]*\d\)$/;
+/** A parenthesis such as "(1030)" or "(Nostra Aetate 4)", but not the "(1)" to "(10)" of a list. */
+const NUMBERED_SOURCE = /^\((?!(?:\d|10)\))(?:(?:see|cf\.) )?(?:[A-Z][^()]*)?[\d\s,–-]*\d\)$/;
 
 function removeMarkup(completion: string): string {
   return completion

@@ -1,5 +1,4 @@
 import type { ReferenceEntry } from '@ambo/core/angel/reference';
-import { getLessonSummary } from '@ambo/core/learn/catalog';
 import type { Inquiry } from '../reply/buildPrompt';
 import { extractWords, isContentWord } from './extractTerms';
 import { searchEntries } from './searchEntries';
@@ -18,11 +17,11 @@ function isFollowUp(text: string): boolean {
   return wordCount === 0 || (wordCount <= MAX_FOLLOW_UP_WORD_COUNT && BACK_REFERENCE.test(text));
 }
 
-function getContext({ topic, turns }: Inquiry): string {
-  if (topic) return `${topic.cardTitle} ${getLessonSummary(topic.lessonId).title}`;
+function getContext({ cardText, turns }: Inquiry): string {
+  if (cardText) return cardText;
   const questions = turns.map(({ question }) => question);
   const subject = questions.findLast((question) => !isFollowUp(question));
-  // A card's title is not kept in a turn, so the reply is then the only text that names the subject.
+  // A card is not kept in a turn, so the reply is then the only text that names the subject.
   return (
     subject ??
     turns
@@ -37,12 +36,14 @@ function getContext({ topic, turns }: Inquiry): string {
  * follow-up and a change of subject are covered. The likelier reading comes first.
  */
 export async function retrieveEntries(inquiry: Inquiry): Promise<ReferenceEntry[]> {
-  const { text, topic } = inquiry;
+  const { text, cardText } = inquiry;
   const questionEntries = await searchEntries(text, QUESTION_ENTRY_COUNT);
   const context = getContext(inquiry);
   if (!context) return questionEntries;
   const contextEntries = await searchEntries(`${context} ${text}`, CONTEXT_ENTRY_COUNT);
   const lists =
-    topic || isFollowUp(text) ? [contextEntries, questionEntries] : [questionEntries, contextEntries];
-  return [...new Set(lists.flat())];
+    cardText || isFollowUp(text) ? [contextEntries, questionEntries] : [questionEntries, contextEntries];
+  // A long objection can outweigh the subject in the combined query.
+  const subjectEntries = await searchEntries(context, 1);
+  return [...new Set([...lists.flat(), ...subjectEntries])];
 }

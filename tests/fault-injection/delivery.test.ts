@@ -75,6 +75,19 @@ test('delivers 200 messages once each and in order across drops, lost acknowledg
   await waitUntil(async () => expect(await client.readTexts()).toEqual(listMessageTexts(200, 171)));
 }, 240_000);
 
+test('takes already-exists after a lost acknowledgement as sent, and reports no error', async () => {
+  const client = await startChatClient();
+  await client.send('Opens the write stream');
+  await waitUntilQueueIsEmpty(client);
+  await sendWithoutAcknowledgement(client, 'Stored once');
+
+  reconnect(client);
+
+  await waitUntilQueueIsEmpty(client);
+  expect(await readMessageTexts(client.groupId)).toEqual(['Opens the write stream', 'Stored once']);
+  expect(client.phone.reportedErrors).toEqual([]);
+});
+
 test('marks a refused message as failed, and sends it once on retry', async () => {
   const client = await startChatClient();
   await writeMembership(client.groupId, client.uid, { status: 'removed' });

@@ -106,12 +106,11 @@ test('shows a reaction made offline at once, and stores it after reconnecting', 
   expect(await screen.findByRole('button', { name: '🙏 1', selected: true })).toBeOnTheScreen();
   phone.setOnline(true);
 
-  await waitUntil(async () =>
-    expect(await readDocument(`groups/${groupId}/messages/${questionId}/reactions/${uid}`)).toEqual({
-      userId: uid,
-      emoji: '🙏',
-    }),
-  );
+  const reactionPath = `groups/${groupId}/messages/${questionId}/reactions/${uid}`;
+  await waitUntil(async () => {
+    expect(phone.reportedErrors).toEqual([]);
+    expect(await readDocument(reactionPath)).toEqual({ userId: uid, emoji: '🙏' });
+  });
 });
 
 test('keeps obscene text in the composer and sends nothing', async () => {

@@ -2,9 +2,9 @@ import { MAX_MESSAGE_LENGTH, type Message } from '@ambo/core/chat/message';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
@@ -36,6 +36,11 @@ export function ChatComposer({
   const isOnline = useIsOnline();
   const { text, isRefused, setText, sendDraft } = useMessageDraft(draftOptions);
   const { groupId, replyToId } = draftOptions;
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (replyToId) inputRef.current?.focus();
+  }, [replyToId]);
 
   return (
     <View
@@ -74,6 +79,7 @@ export function ChatComposer({
       <Composer
         placeholder={t('chat.placeholder')}
         value={text}
+        inputRef={inputRef}
         characterLimit={MAX_MESSAGE_LENGTH}
         onChangeText={setText}
         onSend={sendDraft}

@@ -1,5 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useTextStyle } from '@/hooks/app/useTextStyle';
@@ -17,6 +17,7 @@ interface ComposerProps {
   /** Longer text is kept, and cannot be sent. */
   characterLimit: number;
   isDisabled?: boolean;
+  inputRef?: Ref<TextInput>;
   onChangeText: (text: string) => void;
   onSend: () => void;
 }
@@ -27,6 +28,7 @@ export function Composer({
   value,
   characterLimit,
   isDisabled,
+  inputRef,
   onChangeText,
   onSend,
 }: ComposerProps): ReactNode {
@@ -50,6 +52,7 @@ export function Composer({
       <View className="flex-row items-end gap-2">
         <TextInput
           multiline
+          ref={inputRef}
           aria-label={placeholder}
           placeholder={placeholder}
           placeholderTextColor={colors.textMuted}

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { useUser } from '@/hooks/account/useUser';
+import { useIsLayoutCramped } from '@/hooks/app/useIsLayoutCramped';
 import { useToday } from '@/hooks/app/useToday';
 import { LiturgicalDayLabel } from '../liturgy/LiturgicalDayLabel';
 import { Collapsible } from '../ui/Collapsible';
@@ -23,6 +24,7 @@ import { StreakSheet } from './StreakSheet';
 export function LearnHeader({ isCollapsed }: { isCollapsed: boolean }): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
+  const isCramped = useIsLayoutCramped();
   const today = useToday();
   const [isWindowOpen, setIsWindowOpen] = useState(false);
   const [isStreakOpen, setIsStreakOpen] = useState(false);
@@ -31,12 +33,17 @@ export function LearnHeader({ isCollapsed }: { isCollapsed: boolean }): ReactNod
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <LiturgicalDayLabel />
-          <Text role="heading" variant="display" color="onDark" maxScale={MAX_BAR_TEXT_SCALE}>
+          <Text
+            role="heading"
+            variant={isCramped ? 'title' : 'display'}
+            color="onDark"
+            maxScale={MAX_BAR_TEXT_SCALE}
+          >
             {t('learn.title')}
           </Text>
         </View>
         <Touchable aria-label={t('learn.window.title')} onPress={() => setIsWindowOpen(true)}>
-          <RoseWindow size={68} masteryByLessonId={user.masteryByLessonId} />
+          <RoseWindow size={isCramped ? 52 : 68} masteryByLessonId={user.masteryByLessonId} />
         </Touchable>
       </View>
       <Collapsible isCollapsed={isCollapsed}>

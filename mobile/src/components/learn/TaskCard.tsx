@@ -29,7 +29,7 @@ export function TaskCard({ icon, title, status, isHighlighted, onPress }: TaskCa
       className={`grow flex-row items-center gap-3 rounded-card border px-3 py-2.5 ${isHighlighted ? 'border-accent-border bg-accent-muted' : 'border-border bg-surface'}`}
     >
       {!isCramped && <IconTile icon={icon} tone={isHighlighted ? 'accent' : 'muted'} size={44} />}
-      <View className="flex-1">
+      <View className="shrink grow">
         <Text variant="bodyStrong" maxScale={MAX_BAR_TEXT_SCALE}>
           {title}
         </Text>

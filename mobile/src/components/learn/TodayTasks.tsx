@@ -1,25 +1,41 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { ChallengeCard } from '../challenge/ChallengeCard';
 import { PracticeButton } from '../challenge/PracticeButton';
 import { PendingAssignments, type PendingAssignmentsProps } from '../study/PendingAssignments';
 import { Collapsible } from '../ui/Collapsible';
 
+/** On a shorter screen the cards share one scrolling row, because two rows would crowd out the map. */
+const MIN_STACKED_SCREEN_HEIGHT = 700;
+
 export function TodayTasks({
   isCollapsed,
   ...assignmentProps
 }: PendingAssignmentsProps & { isCollapsed: boolean }): ReactNode {
+  const { height } = useWindowDimensions();
   return (
     <Collapsible isCollapsed={isCollapsed}>
-      <View className="gap-2 px-5 py-3">
-        <View className="flex-row gap-2">
-          <View className="flex-1">
-            <ChallengeCard />
-          </View>
+      {height < MIN_STACKED_SCREEN_HEIGHT ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="grow gap-2 px-5 py-3"
+        >
+          <ChallengeCard />
+          <PendingAssignments {...assignmentProps} />
           <PracticeButton />
+        </ScrollView>
+      ) : (
+        <View className="gap-2 px-5 py-3">
+          <View className="flex-row gap-2">
+            <View className="flex-1">
+              <ChallengeCard />
+            </View>
+            <PracticeButton />
+          </View>
+          <PendingAssignments {...assignmentProps} />
         </View>
-        <PendingAssignments {...assignmentProps} />
-      </View>
+      )}
     </Collapsible>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUser } from '@/hooks/account/useUser';
 import { useGoBack } from '@/hooks/app/useGoBack';
+import { useIsLayoutCramped } from '@/hooks/app/useIsLayoutCramped';
 import type { LessonResult, LessonRun, QuizRun } from '@/hooks/learn/useLessonRun';
 import { useOpenLesson } from '@/hooks/learn/useOpenLesson';
 import { Stars } from '../learn/Stars';
@@ -20,8 +21,6 @@ import { RoseWindow } from '../ui/RoseWindow';
 import { Text } from '../ui/Text';
 import { Confetti } from './Confetti';
 import { MilestoneCard } from './MilestoneCard';
-
-const WINDOW_SIZE = 210;
 
 interface LessonResultsProps {
   run: LessonRun;
@@ -45,6 +44,7 @@ export function LessonResults({ run, quiz, result, onRetry, onReview }: LessonRe
   const user = useUser();
   const goBack = useGoBack();
   const openLesson = useOpenLesson();
+  const windowSize = useIsLayoutCramped() ? 120 : 210;
   const { lessonId, level } = run;
   const lesson = getLessonSummary(lessonId);
   const { index, chapterOrder } = lesson;
@@ -81,9 +81,9 @@ export function LessonResults({ run, quiz, result, onRetry, onReview }: LessonRe
     <>
       <GradientScreen footer={outcome === 'failed' ? failedActions : passedActions}>
         {outcome !== 'failed' && (
-          <Glow size={WINDOW_SIZE}>
+          <Glow size={windowSize}>
             <RoseWindow
-              size={WINDOW_SIZE}
+              size={windowSize}
               masteryByLessonId={user.masteryByLessonId}
               highlightedIndex={outcome === 'replayed' ? undefined : index}
             />

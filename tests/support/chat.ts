@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { collection, doc, getDocs, orderBy, query, writeBatch } from 'firebase/firestore';
 import { adminFirestore, writeDocument } from './database';
 
-const MAX_BATCH_SIZE = 500;
-
 /** The fields of a valid message, sent now. */
 export function createMessageFields(groupId: string, senderId: string | null, fields: object = {}) {
   return {
@@ -39,18 +37,16 @@ export function listMessageTexts(first: number, last: number) {
 export async function writeNumberedMessages(
   groupId: string,
   senderId: string,
-  { first = 1, last, firestore = adminFirestore, getCreatedAt = undefined },
+  { first = 1, last, getCreatedAt = undefined },
 ) {
   const startAt = Date.now();
-  for (let batchStart = first; batchStart <= last; batchStart += MAX_BATCH_SIZE) {
-    const batch = writeBatch(firestore);
-    for (let number = batchStart; number <= Math.min(last, batchStart + MAX_BATCH_SIZE - 1); number += 1) {
-      const createdAt = getCreatedAt?.(number) ?? new Date(startAt - last + number);
-      const fields = createMessageFields(groupId, senderId, { text: `Message ${number}`, createdAt });
-      batch.set(doc(firestore, `groups/${groupId}/messages/message-${number}`), fields);
-    }
-    await batch.commit();
+  const batch = writeBatch(adminFirestore);
+  for (let number = first; number <= last; number += 1) {
+    const createdAt = getCreatedAt?.(number) ?? new Date(startAt - last + number);
+    const fields = createMessageFields(groupId, senderId, { text: `Message ${number}`, createdAt });
+    batch.set(doc(adminFirestore, `groups/${groupId}/messages/message-${number}`), fields);
   }
+  await batch.commit();
 }
 
 /** The texts on the server, oldest first. */

@@ -15,7 +15,7 @@ import { FlatList } from 'react-native';
 import { MessageBubble } from '@/components/chat/MessageBubble';
 import { createAccount } from '../../support/accounts';
 import { launchApp, openRoute, typeText } from '../../support/app';
-import { writeNumberedMessages } from '../../support/chat';
+import { listMessageTexts } from '../../support/chat';
 import { addCleanup } from '../../support/cleanups';
 import { backendAddress, readDocument, TEST_FIRESTORE_SETTINGS } from '../../support/database';
 import { writeGroup } from '../../support/groups';
@@ -27,6 +27,9 @@ jest.mock('@/components/chat/MessageBubble', () => ({
   MessageBubble: jest.fn(jest.requireActual('@/components/chat/MessageBubble').MessageBubble),
 }));
 
+const MAX_BATCH_SIZE = 500;
+const PROJECT_WITHOUT_TRIGGERS = 'demo-ambo-no-triggers';
+
 const listRenderedTexts = () => MessageBubble.mock.calls.map(([{ row }]) => row.message.text);
 
 /**
@@ -34,11 +37,38 @@ const listRenderedTexts = () => MessageBubble.mock.calls.map(([{ row }]) => row.
  * messages would otherwise occupy the Functions emulator for minutes.
  */
 function connectWithoutTriggers(mockUserToken, localCache = memoryLocalCache()) {
-  const app = initializeApp({ projectId: 'demo-ambo-no-triggers' }, randomUUID());
+  const app = initializeApp({ projectId: PROJECT_WITHOUT_TRIGGERS }, randomUUID());
   const firestore = initializeFirestore(app, { ...TEST_FIRESTORE_SETTINGS, localCache });
   connectFirestoreEmulator(firestore, backendAddress.host, backendAddress.ports.firestore, { mockUserToken });
   addCleanup(() => deleteApp(app));
   return firestore;
+}
+
+/** Writes "Message <first>" to "Message <last>" over REST, which is far faster here than the SDK. */
+async function commitMessages(groupId: string, first: number, last: number) {
+  const documentsPath = `projects/${PROJECT_WITHOUT_TRIGGERS}/databases/(default)/documents`;
+  const writes = listMessageTexts(first, last).map((text, index) => ({
+    update: {
+      name: `${documentsPath}/groups/${groupId}/messages/message-${first + index}`,
+      fields: {
+        groupId: { stringValue: groupId },
+        senderId: { stringValue: 'dominic' },
+        clientId: { stringValue: `client-${first + index}` },
+        text: { stringValue: text },
+        replyToId: { nullValue: null },
+        reactions: { mapValue: {} },
+        status: { stringValue: 'sent' },
+        createdAt: { timestampValue: new Date(1_790_000_000_000 + first + index).toISOString() },
+      },
+    },
+  }));
+  const { host, ports } = backendAddress;
+  const response = await fetch(`http://${host}:${ports.firestore}/v1/${documentsPath}:commit`, {
+    method: 'POST',
+    headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
+    body: JSON.stringify({ writes }),
+  });
+  expect(response.status).toBe(200);
 }
 
 async function openChat(messageCount: number) {
@@ -49,9 +79,9 @@ async function openChat(messageCount: number) {
   for (const path of [`users/${uid}`, `groups/${groupId}`, ...membershipPaths]) {
     await setDoc(doc(adminFirestore, path), await readDocument(path));
   }
-  const writeMessages = (first, last) =>
-    writeNumberedMessages(groupId, 'dominic', { first, last, firestore: adminFirestore });
-  await writeMessages(1, messageCount);
+  for (let first = 1; first <= messageCount; first += MAX_BATCH_SIZE) {
+    await commitMessages(groupId, first, Math.min(first + MAX_BATCH_SIZE - 1, messageCount));
+  }
 
   // This cache retains every document that the app reads, so that the test can count them.
   const retainingCache = memoryLocalCache({ garbageCollector: memoryLruGarbageCollector() });
@@ -62,7 +92,7 @@ async function openChat(messageCount: number) {
   await screen.findByText(`Message ${messageCount}`);
   const countReadMessages = async () =>
     (await getDocsFromCache(collection(firestore, `groups/${groupId}/messages`))).size;
-  return { writeMessages, countReadMessages };
+  return { groupId, countReadMessages };
 }
 
 test('reads one page to open a chat of 10,000 messages, and one more on scrolling to its end', async () => {
@@ -85,10 +115,10 @@ test('renders no message row while typing', async () => {
 });
 
 test('renders only the row of a new message', async () => {
-  const { writeMessages } = await openChat(40);
+  const { groupId } = await openChat(40);
   MessageBubble.mockClear();
 
-  await writeMessages(41, 41);
+  await commitMessages(groupId, 41, 41);
 
   await screen.findByText('Message 41');
   expect(listRenderedTexts()).toEqual(['Message 41']);

@@ -43,7 +43,7 @@ export type ReplyContent = z.infer<typeof replyContentSchema>;
 const angelReplySchema = baseSchema
   .merge(replyContentSchema)
   .extend({ role: z.literal('angel'), questionId: z.string() });
-export type AngelReply = z.infer<typeof angelReplySchema>;
+type AngelReply = z.infer<typeof angelReplySchema>;
 
 /** The document `users/{uid}/angelMessages/{id}`. */
 export const angelMessageSchema = z.discriminatedUnion('role', [angelQuestionSchema, angelReplySchema]);

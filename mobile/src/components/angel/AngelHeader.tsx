@@ -40,7 +40,7 @@ export function AngelHeader({ remainingCount, hasMessages }: AngelHeaderProps): 
         </View>
       )}
       <View className="flex-1 pr-2">
-        <Text role="heading" variant="heading" color="onDark" maxScale={MAX_BAR_TEXT_SCALE}>
+        <Text role="heading" variant="heading" color="onDark" maxScale={1}>
           {t('angel.title')}
         </Text>
         {!isCramped && (

@@ -17,12 +17,13 @@ export function TurnList({ turns, onRetry, onLoadOlder }: TurnListProps): ReactN
   const [viewportHeight, setViewportHeight] = useState(0);
   const [newestTurnHeight, setNewestTurnHeight] = useState(0);
   const newestId = turns[0]?.question.id;
+  const isAnswered = Boolean(turns[0]?.reply);
 
   // A reply gives its answer first, so a turn taller than the viewport is shown from its top.
   useEffect(() => {
     if (viewportHeight === 0) return;
-    list.current?.scrollToOffset({ offset: Math.max(0, newestTurnHeight - viewportHeight) });
-  }, [newestId, newestTurnHeight, viewportHeight]);
+    list.current?.scrollToOffset({ offset: isAnswered ? Math.max(0, newestTurnHeight - viewportHeight) : 0 });
+  }, [newestId, isAnswered, newestTurnHeight, viewportHeight]);
 
   return (
     <FlatList

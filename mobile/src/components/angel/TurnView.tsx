@@ -38,9 +38,9 @@ export function TurnView({ turn, onRetry }: { turn: Turn; onRetry: () => void })
       {reply && <ReplyBubble reply={reply} />}
       {reply && reply.kind !== 'crisis' && <ReplyActions questionId={question.id} reply={reply} />}
       {!reply && !isPending && (
-        <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="flex-row items-center justify-end gap-2">
           <Icon icon={CircleAlert} color="danger" size={16} />
-          <Text role="alert" variant="caption" color="danger">
+          <Text role="alert" variant="caption" color="danger" className="shrink">
             {t('angel.failed')}
           </Text>
           <Button

@@ -72,6 +72,7 @@ export function listErasureSteps(db: Firestore, uid: string): ErasureStep[] {
     { query: queryNested('announcements', 'authorId'), erase: deleteDocument },
     { query: queryNested('events', 'authorId'), erase: ({ ref }) => deleteTree(ref) },
     { query: queryNested('rsvps', 'userId'), erase: deleteDocument },
+    { query: queryNested('assignments', 'authorId'), erase: updateWith({ authorId: null, note: '' }) },
     { query: queryNested('completions', 'userId'), erase: deleteDocument },
     { query: queryRoot('groups', 'createdBy'), erase: updateWith({ createdBy: null }) },
     { query: queryRoot('images', 'userId'), erase: eraseImage },

@@ -26,7 +26,7 @@ export function renderPrivacyPage(site: SiteDetails): Page {
       </li>
       <li>
         <strong>Groups:</strong> your memberships, requests to join, messages, reactions, RSVPs, how far you
-        have read, and any announcements, events and group pictures you add.
+        have read, and any announcements, events, study notes and group pictures you add.
       </li>
       <li><strong>Guardian Angel:</strong> your questions and its replies.</li>
       <li><strong>Reports:</strong> who reported what and why, with a copy of the reported text.</li>
@@ -44,7 +44,9 @@ export function renderPrivacyPage(site: SiteDetails): Page {
       <li><strong>Group members</strong> see your display name, messages, reactions and RSVPs.</li>
       <li>
         <strong>Group leaders</strong> also see the note with your request to join, whether you have completed
-        a lesson they assigned, and reports made in the group. A report is never shown to the person reported.
+        a lesson they assigned, and reports made in the group, without who made them. They can see which
+        questions the group as a whole missed, but never your answers or score. A report is never shown to the
+        person reported.
       </li>
       <li>
         <strong>Friends</strong> see your display name and streak. Anyone with your friend code sees your

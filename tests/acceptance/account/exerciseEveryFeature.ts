@@ -17,7 +17,11 @@ import {
   setMemberRoleCallable,
 } from '@ambo/core/groups/callables';
 import { uploadImageCallable } from '@ambo/core/groups/image';
-import { startLessonCallable, submitAttemptCallable } from '@ambo/core/learn/callables';
+import {
+  reportMistakeCallable,
+  startLessonCallable,
+  submitAttemptCallable,
+} from '@ambo/core/learn/callables';
 import { setPushTokenCallable } from '@ambo/core/push/push';
 import { reportMemberCallable, reportMessageCallable } from '@ambo/core/reports/callables';
 import { createAssignmentCallable } from '@ambo/core/study/callables';
@@ -120,9 +124,10 @@ async function exerciseLeaderTools(user, other, groupId, marker) {
   }
 }
 
-async function exerciseLearning(user) {
+async function exerciseLearning(user, marker) {
   const lesson = await user.call(startLessonCallable, { lessonId: '1-1', level: 1, timeZone: 'UTC' });
   await user.call(submitAttemptCallable, createAttempt(lesson, { correctCount: 4 }));
+  await user.call(reportMistakeCallable, { contentId: '1-1-c1', reason: 'wording', note: marker });
   const { challengeDay, questions } = await user.call(startChallengeCallable, { timeZone: 'UTC' });
   await user.call(submitChallengeCallable, {
     challengeDay,
@@ -139,7 +144,7 @@ async function exerciseAngel(user, marker) {
     id: randomUUID(),
     text: `What is grace? ${marker}`,
   });
-  await user.call(reportAngelReplyCallable, { questionId: question.id, reason: marker });
+  await user.call(reportAngelReplyCallable, { questionId: question.id, reason: 'other', note: marker });
 }
 
 async function exerciseAccount(user, other, marker) {
@@ -164,7 +169,7 @@ export async function exerciseEveryFeature(account, otherAccount, marker: string
   const group = await exerciseGroups(user, other, marker);
   const chat = await exerciseChat(user, other, group.groupId, marker);
   await exerciseLeaderTools(user, other, group.groupId, marker);
-  await exerciseLearning(user);
+  await exerciseLearning(user, marker);
   await exerciseAngel(user, marker);
   return { ...group, ...chat, ...(await exerciseAccount(user, other, marker)) };
 }

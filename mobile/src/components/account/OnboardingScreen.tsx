@@ -1,5 +1,4 @@
 import { onboardingFormSchema } from '@ambo/core/account/callables';
-import { MAX_DISPLAY_NAME_LENGTH } from '@ambo/core/account/displayName';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
@@ -14,11 +13,11 @@ import { usePushTokenSync } from '@/hooks/push/usePushTokenSync';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Checkbox } from '../ui/Checkbox';
-import { FormField } from '../ui/FormField';
 import { GradientHeader } from '../ui/GradientHeader';
 import { Screen, ScreenBody } from '../ui/Screen';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
+import { DisplayNameField } from './DisplayNameField';
 import { LegalLinks } from './LegalLinks';
 
 const CONFIRMATIONS = ['isAgeConfirmed', 'hasConsented'] as const;
@@ -46,16 +45,7 @@ export function OnboardingScreen(): ReactNode {
         </Text>
       </GradientHeader>
       <ScreenBody>
-        <FormField
-          control={control}
-          name="displayName"
-          label={t('onboarding.nameLabel')}
-          hint={t('onboarding.nameHint')}
-          characterLimit={MAX_DISPLAY_NAME_LENGTH}
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
-        />
+        <DisplayNameField control={control} name="displayName" />
         <Card>
           <SwitchRow
             icon={ALargeSmall}
@@ -92,6 +82,7 @@ export function OnboardingScreen(): ReactNode {
             label={t('onboarding.switchAccount')}
             variant="link"
             size="small"
+            isLoading={signOut.isPending}
             onPress={() => signOut.mutate()}
           />
         </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit<
+export interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit<
   TextFieldProps,
   'value' | 'errorKey'
 > {
@@ -10,7 +10,7 @@ interface FormFieldProps<Values extends FieldValues, Parsed> extends Omit<
   name: FieldPathByValue<Values, string>;
 }
 
-/** A `TextField` bound to a string field of a react-hook-form form. */
+/** A `TextField` bound to a string field of a react-hook-form form. A refused submit focuses it. */
 export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
@@ -19,6 +19,7 @@ export function FormField<Values extends FieldValues, Parsed>({
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
+      ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}

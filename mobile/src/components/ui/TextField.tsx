@@ -1,8 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import type { ReactNode, RefCallback } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTextStyle } from '@/hooks/app/useTextStyle';
-import { useColors } from '@/hooks/app/useTheme';
+import { useColors, useColorSchemeName } from '@/hooks/app/useTheme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 
@@ -10,6 +10,7 @@ import { Text } from './Text';
 const COUNTER_THRESHOLD = 0.75;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: RefCallback<unknown>;
   label: string;
   value: string;
   hint?: string;
@@ -29,6 +30,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
+  const colorScheme = useColorSchemeName();
   const { style, maxFontSizeMultiplier } = useTextStyle('body', 'text');
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
   const { length } = inputProps.value;
@@ -37,6 +39,7 @@ export function TextField({
       <Text variant="secondaryStrong">{label}</Text>
       <Input
         aria-label={label}
+        keyboardAppearance={colorScheme}
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}

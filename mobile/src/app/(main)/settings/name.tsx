@@ -1,10 +1,9 @@
-import { MAX_DISPLAY_NAME_LENGTH } from '@ambo/core/account/displayName';
 import { nameFormSchema } from '@ambo/core/profile/callables';
 import { useRouter } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DisplayNameField } from '@/components/account/DisplayNameField';
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/FormField';
 import { Header } from '@/components/ui/Header';
 import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -29,16 +28,10 @@ export default function NameScreen(): ReactNode {
     <Screen>
       <Header title={t('profile.name.title')} />
       <ScreenBody>
-        <FormField
+        <DisplayNameField
           control={control}
           name="displayName"
-          label={t('onboarding.nameLabel')}
-          hint={t('onboarding.nameHint')}
-          characterLimit={MAX_DISPLAY_NAME_LENGTH}
           autoFocus
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
           onSubmitEditing={() => void submit()}
         />
         <Button

@@ -2,13 +2,25 @@ import { createHash } from 'node:crypto';
 import { getActiveTier } from '@ambo/core/account/user';
 import { redeemReceiptCallable } from '@ambo/core/billing/callables';
 import { AppError } from '@ambo/core/common/errors';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { requireUser } from '../account/requireUser';
 import { defineCallable } from '../runtime/definitions';
 import { consumeRateLimit } from '../runtime/rateLimit';
 
 const RECEIPT_RATE_LIMIT = { action: 'redeemReceipt', maxPerDay: 100 };
 
-/** Sets the tier from a verified receipt. A subscription serves one account for as long as that exists. */
+async function findFirstExistingUserId(
+  transaction: Transaction,
+  db: Firestore,
+  userIds: (string | null | undefined)[],
+): Promise<string | undefined> {
+  for (const userId of userIds) {
+    if (userId && (await transaction.get(db.doc(`users/${userId}`))).exists) return userId;
+  }
+  return undefined;
+}
+
+/** Sets the tier from a verified receipt. It serves its buyer, or else the first account to redeem it. */
 export const redeemReceipt = defineCallable(redeemReceiptCallable, async (context, { receipt }) => {
   const { db, uid, now, services } = context;
   const userReference = db.doc(`users/${uid}`);
@@ -27,8 +39,9 @@ export const redeemReceipt = defineCallable(redeemReceiptCallable, async (contex
   return db.runTransaction(async (transaction) => {
     const [userSnapshot, claimSnapshot] = await transaction.getAll(userReference, claimReference);
     const user = requireUser(userSnapshot);
-    const ownerId: string = claimSnapshot?.get('userId') ?? buyerId ?? uid;
-    if (ownerId !== uid && (await transaction.get(db.doc(`users/${ownerId}`))).exists) {
+    // The buyer precedes the claim: a store can keep a subscription's id when another account resubscribes.
+    const ownerId = await findFirstExistingUserId(transaction, db, [buyerId, claimSnapshot?.get('userId')]);
+    if (ownerId && ownerId !== uid) {
       throw new AppError('receipt-in-use', 'The subscription belongs to another account');
     }
 

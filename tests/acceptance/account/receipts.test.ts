@@ -108,6 +108,20 @@ test('a subscription whose buyer was erased moves to one new account only', asyn
   await expect(redeem(secondUid, receipt)).rejects.toMatchObject({ code: 'receipt-in-use' });
 });
 
+test('a lapsed subscription that another account pays for again serves the new buyer only', async () => {
+  const [formerBuyerId, buyerId] = await Promise.all([createUser(), createUser()]);
+  const subscriptionId = randomUUID();
+  await redeem(
+    formerBuyerId,
+    createFakeReceipt({ subscriptionId, buyerId: formerBuyerId, expiresAt: EXPIRES_AT }),
+  );
+  const receipt = createFakeReceipt({ subscriptionId, buyerId, expiresAt: Date.parse('2030-07-01') });
+  const now = new Date('2030-06-01');
+
+  await expect(redeem(formerBuyerId, receipt, { now })).rejects.toMatchObject({ code: 'receipt-in-use' });
+  await expect(redeem(buyerId, receipt, { now })).resolves.toMatchObject({ tier: 'plus' });
+});
+
 test('a renewal extends the expiry', async () => {
   const uid = await createUser();
   const purchase = { buyerId: uid, subscriptionId: `store/${uid}` };

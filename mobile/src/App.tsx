@@ -5,6 +5,7 @@ import { Lora_600SemiBold } from '@expo-google-fonts/lora/600SemiBold';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import '../global.css';
@@ -15,7 +16,10 @@ import type { AppServices } from './services/appServices';
 import { showErrorToast } from './services/device/toast';
 import { type Runtime, startRuntime } from './stores/runtime';
 
-/** Renders nothing, which leaves the splash screen up, until the fonts and SQLite are ready. */
+// expo-router does this only in its own entry, which the app does not use. `ThemedRoot` hides it.
+void preventAutoHideAsync();
+
+/** Renders nothing, under the splash screen, until the fonts and SQLite are ready. */
 export function App({ services }: { services: AppServices }): ReactNode {
   const [i18n] = useState(createI18n);
   const [runtime, setRuntime] = useState<Runtime | Error>();

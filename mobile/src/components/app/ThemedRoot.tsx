@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,7 +10,7 @@ import { THEME_COLORS } from '@/constants/colors';
 import { ColorSchemeContext, usePreferredColorScheme } from '@/hooks/app/useTheme';
 import { ToastHost } from '../ui/ToastHost';
 
-/** Applies the theme to NativeWind's variables, the navigator and the status bar. */
+/** Applies the theme to NativeWind's variables, the navigator and the status bar, then hides the splash screen. */
 export function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
   const colorScheme = usePreferredColorScheme();
   const isDark = colorScheme === 'dark';
@@ -25,6 +26,7 @@ export function ThemedRoot({ children }: { children: ReactNode }): ReactNode {
       colors: { ...baseTheme.colors, background: colors.background, card: colors.surface },
     };
   }, [isDark, colors]);
+  useEffect(() => hideSplashScreen(), []);
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

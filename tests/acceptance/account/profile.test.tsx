@@ -61,6 +61,18 @@ test('a saved name shows on Profile', async () => {
   expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
 
+test('an open sheet closes when a link opens another screen', async () => {
+  await openProfile(await createAccount());
+  await press('Sign out');
+  await screen.findByText('Yes, sign out');
+
+  openRoute('/settings/about');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Yes, sign out', { includeHiddenElements: true })).toBeNull(),
+  );
+});
+
 test('a text size chosen offline applies to the preview at once and survives a restart', async () => {
   const phone = await openProfile(await createAccount());
   phone.setOnline(false);

@@ -4,7 +4,8 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { useNavigation } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +30,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** `aria-modal` hides only a view's siblings from VoiceOver, and this view's sibling is the navigator. */
+function ModalContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View aria-modal pointerEvents="box-none" className="absolute inset-0">
+      {children}
+    </View>
+  );
+}
+
 /**
  * Open while mounted: render it as `{isOpen && <Sheet onClose={…} />}`. Its children render in a
  * portal outside the screen, so they cannot use the screen's own route hooks or context.
@@ -37,12 +47,19 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const navigation = useNavigation();
   const modal = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
+    const sheet = modal.current;
     Keyboard.dismiss();
-    modal.current?.present();
+    sheet?.present();
+    // Unmounting alone leaves the sheet in its portal if it has not begun to open, or if the keyboard hides meanwhile.
+    return () => sheet?.dismiss();
   }, []);
+
+  // A notification or a link can open another screen, which the sheet would otherwise cover.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -60,6 +77,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       keyboardBlurBehavior="restore"
       topInset={top}
       maxDynamicContentSize={height - top - 24}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
       handleIndicatorStyle={{ backgroundColor: colors.borderStrong }}
@@ -68,7 +86,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
-          aria-modal
+          // An unmounted sheet stays visible while it closes, and a second tap must not repeat its action.
+          onStartShouldSetResponderCapture={() => !modal.current}
           onAccessibilityEscape={onClose}
           className="gap-4 px-5 pt-2"
           style={{ paddingBottom: Math.max(bottom, 16) + 4 }}

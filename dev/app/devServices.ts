@@ -16,6 +16,8 @@ import { createTestCredential } from './testCredential';
 const address = { host: Constants.expoConfig?.hostUri?.split(':')[0] ?? '127.0.0.1', ports: DEV_PORTS };
 const persistence = Platform.OS === 'web' ? browserLocalPersistence : getReactNativePersistence(Storage);
 const firebase = connectToEmulators({ address, appName: 'dev', persistence });
+const productsFault =
+  Platform.OS === 'web' ? new URLSearchParams(location.search).get('productsFault') : null;
 
 export const loginPicker = createChoice<TestLogin>();
 
@@ -29,7 +31,7 @@ export const devServices = {
     },
   },
   push: createFakePush(address),
-  billing: createFakeBilling(),
+  billing: createFakeBilling(productsFault),
   mediaStore: createFakeMediaStore(firebase),
   reportError: console.error,
   siteUrl: getFunctionUrl(address, 'site'),

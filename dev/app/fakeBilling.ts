@@ -30,7 +30,8 @@ function createEntitlement(purchase: Partial<FakePurchase> & { expiresAt: number
   return { receipt: createFakeReceipt(purchase), expiresAt: purchase.expiresAt };
 }
 
-export function createFakeBilling(): FakeBilling {
+/** A `productsFault` of `hang` or `error` makes `getProducts` never settle, or reject. */
+export function createFakeBilling(productsFault: string | null = null): FakeBilling {
   const choice = createChoice<FakeStoreOption>();
   let fixedStatus: PurchaseStatus | undefined;
   let subscription: Entitlement | null = null;
@@ -52,7 +53,10 @@ export function createFakeBilling(): FakeBilling {
 
   return {
     managementUrl: 'https://store.example/subscriptions',
-    getProducts: async () => PRODUCTS,
+    getProducts: async () => {
+      if (productsFault === 'error') throw new Error('getProducts failed because productsFault is "error"');
+      return productsFault === 'hang' ? new Promise(() => {}) : PRODUCTS;
+    },
     purchase: async ({ period }, buyerId) => {
       const status = fixedStatus ?? (await requestStatus());
       const expiresAt = addMonths(new Date(), period === 'annual' ? 12 : 1).getTime();

@@ -74,6 +74,25 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'account-prices',
+    login: 'leader',
+    run: async ({ capture, press, waitForText, setOnline, openRoute }) => {
+      await openRoute('/paywall?productsFault=hang');
+      await waitForText('Unlimited lessons');
+      await capture('loading');
+      await openRoute('/paywall?productsFault=error');
+      await waitForText('Couldn’t get prices');
+      await capture('error');
+      await openRoute('/profile');
+      await waitForText('Progress by chapter');
+      await setOnline(false);
+      await press('Practice');
+      await waitForText('Prices will show');
+      await capture('offline');
+      await setOnline(true);
+    },
+  },
+  {
     name: 'account-paywall',
     login: 'leader',
     run: async ({ capture, press, waitForText, openRoute, context }) => {

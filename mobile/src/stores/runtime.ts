@@ -1,5 +1,6 @@
 import { DEFAULT_APPEARANCE } from '@ambo/core/account/preferences';
-import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 import { createSession } from '@/services/session/createSession';
 import type { Session } from '@/services/session/session';
@@ -22,6 +23,17 @@ export interface Runtime {
   queryClient: QueryClient;
   store: AppStore;
   stop: () => void;
+}
+
+/** Makes a return to the foreground refetch stale queries, and pauses polling in the background. */
+function connectFocusManager(): () => void {
+  const subscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => {
+    subscription.remove();
+    focusManager.setFocused(undefined);
+  };
 }
 
 /** Resolves from SQLite alone. Firebase Auth confirms or ends the restored session afterwards. */
@@ -55,6 +67,7 @@ export async function startRuntime(
   const unsubscribes = [
     subscribeToUid(services.firebase.auth, switchUser),
     subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline)),
+    connectFocusManager(),
     store.subscribe(({ session, appearance }) => {
       writeDeviceState(database, { uid: session?.uid ?? null, appearance }).catch(reportError);
     }),

@@ -1,8 +1,11 @@
 import { formatDay } from '@ambo/core/common/days';
 import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { unconnectedBilling } from '@/services/billing/unconnectedBilling';
+import { createFakeBilling } from '../../../dev/app/fakeBilling';
 import { createAccount } from '../../support/accounts';
-import { launchApp, launchSignedIn, openRoute, press } from '../../support/app';
+import { launchSignedIn, openRoute, press } from '../../support/app';
+import { setAppState } from '../../support/appState';
 import { readDocument, writeDocument } from '../../support/database';
 import { createUser } from '../../support/users';
 import { waitUntil } from '../../support/waitUntil';
@@ -15,6 +18,8 @@ async function openPaywall(serviceOverrides = {}) {
   openRoute('/paywall?reason=settings');
   return { phone, readTier: async () => (await readDocument(`users/${account.uid}`)).tier };
 }
+
+beforeEach(() => AppState.addEventListener.mockClear());
 
 test('a purchase lifts the lesson limit and the Angel limit at once', async () => {
   const account = await createAccount();
@@ -64,15 +69,16 @@ test('a cancelled or refused purchase and an empty restore each say so, and leav
   expect(await readTier()).toBe('free');
 });
 
-test('a pending purchase starts Plus by itself after its approval', async () => {
+test('a pending purchase starts Plus when the app returns to the foreground after its approval', async () => {
   const { phone, readTier } = await openPaywall();
   phone.billing.setPurchaseStatus('pending');
   await press('Subscribe');
   await screen.findByText(/waiting for approval/);
   expect(await readTier()).toBe('free');
 
+  setAppState('background');
   phone.billing.approvePendingPurchase();
-  await launchApp(phone);
+  setAppState('active');
 
   await waitUntil(async () => expect(await readTier()).toBe('plus'));
 });
@@ -116,4 +122,38 @@ test('with no store connected, the paywall says so and offers nothing to buy', a
 
   expect(await screen.findByText(/no store is connected/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+});
+
+test('the paywall shows a loading state until the store answers', async () => {
+  const billing = createFakeBilling();
+  let resolveProducts;
+  const products = new Promise((resolve) => (resolveProducts = resolve));
+  await openPaywall({ billing: { ...billing, getProducts: () => products } });
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+  resolveProducts(await billing.getProducts());
+
+  expect(await screen.findByText('$39.99 a year')).toBeOnTheScreen();
+});
+
+test('prices that failed to load can be requested again', async () => {
+  const billing = createFakeBilling();
+  jest.spyOn(billing, 'getProducts').mockRejectedValueOnce(new Error('The store is unavailable'));
+  await openPaywall({ billing });
+  await screen.findByText('Couldn’t get prices from the store.');
+
+  await press('Try again');
+
+  expect(await screen.findByText('$39.99 a year')).toBeOnTheScreen();
+});
+
+test('offline, the paywall says so and shows prices after a reconnect', async () => {
+  const phone = await launchSignedIn(await createAccount());
+  phone.setOnline(false);
+  openRoute('/paywall?reason=settings');
+  await screen.findByText(/You’re offline. Prices will show/);
+
+  phone.setOnline(true);
+
+  expect(await screen.findByText('$39.99 a year')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState, FlatList, Linking, RefreshControl, Share } from 'react-native';
 import { openRoute, press } from '../../support/app';
+import { setAppState } from '../../support/appState';
 import { createStories, createVideos, launchWithFeeds } from '../../support/growScreens';
 
 jest.mock('expo-constants', () => {
@@ -34,14 +35,6 @@ const pullToRefresh = () => act(() => screen.UNSAFE_getByType(RefreshControl).pr
 
 function postFromPlayers(data) {
   for (const { props } of getPlayers()) act(() => props.onMessage({ nativeEvent: { data } }));
-}
-
-function setAppState(state) {
-  AppState.currentState = state;
-  act(() => {
-    for (const [type, listener] of AppState.addEventListener.mock.calls)
-      if (type === 'change') listener(state);
-  });
 }
 
 function scrollTo(list, y, contentHeight) {

@@ -1,7 +1,5 @@
 import { getErrorCode } from '@ambo/core/common/errors';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { redeemReceipt } from '@/services/billing/checkout';
 import { useUser } from '../account/useUser';
 import { useServices } from '../app/useRuntime';
@@ -18,17 +16,12 @@ export function useEntitlementSync(): void {
   const session = useSession();
   const { billing } = useServices();
   const { plusExpiresAt } = useUser();
-  const { data: entitlement, refetch } = useQuery({
+  const { data: entitlement } = useQuery({
     queryKey: ENTITLEMENT_QUERY_KEY,
     queryFn: () => billing.entitlement(),
     networkMode: 'always',
     refetchInterval: ENTITLEMENT_POLL_INTERVAL_MS,
   });
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && void refetch());
-    return () => subscription.remove();
-  }, [refetch]);
 
   const isRedeemable = entitlement && entitlement.expiresAt > (plusExpiresAt ?? 0);
   useQuery({
@@ -36,6 +29,8 @@ export function useEntitlementSync(): void {
     queryKey: ['redemption', session.uid, entitlement?.expiresAt],
     queryFn: isRedeemable ? () => redeemReceipt(session, entitlement.receipt).then(() => null) : skipToken,
     staleTime: Infinity,
+    // A refused receipt has no data, so it counts as stale and would be sent on every foreground.
+    refetchOnWindowFocus: false,
     retry: (_failureCount, error) => getErrorCode(error) === 'offline',
   });
 }

@@ -1,19 +1,13 @@
+import { focusManager } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-function getIsInForeground(): boolean {
-  return AppState.currentState !== 'background' && AppState.currentState !== 'inactive';
-}
+const subscribe = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
+const getIsInForeground = (): boolean => focusManager.isFocused();
 
 /** Whether this screen has the focus and the app is in the foreground. */
 export function useIsScreenActive(): boolean {
   const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(subscribeToAppState, getIsInForeground);
+  const isInForeground = useSyncExternalStore(subscribe, getIsInForeground);
   return isFocused && isInForeground;
 }

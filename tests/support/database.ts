@@ -4,10 +4,10 @@ import {
   collection,
   connectFirestoreEmulator,
   doc,
-  getDoc,
   getDocs,
   type Firestore,
   initializeFirestore,
+  runTransaction,
   setDoc,
   setLogLevel,
 } from 'firebase/firestore';
@@ -42,8 +42,12 @@ export function getFirestoreAs(uid: string | null): Firestore {
 export const adminFirestore = connectFirestore('owner');
 afterAll(() => deleteApp(adminFirestore.app));
 
+/** Reads in a transaction, because `getDoc` listens, and the emulator's listeners can lag a write. */
 export async function readDocument(path: string) {
-  return (await getDoc(doc(adminFirestore, path))).data();
+  const snapshot = await runTransaction(adminFirestore, (transaction) =>
+    transaction.get(doc(adminFirestore, path)),
+  );
+  return snapshot.data();
 }
 
 export async function readCollection(path: string) {

@@ -1,3 +1,5 @@
 import { runCleanups } from './cleanups';
+import { disableKeepAlive } from './disableKeepAlive';
 
+disableKeepAlive();
 afterEach(runCleanups);

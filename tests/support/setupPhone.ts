@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { runCleanups } from './cleanups';
+import { disableKeepAlive } from './disableKeepAlive';
 
 jest.mock('@/routes', () => ({
   routes: require('expo-router/build/testing-library/mock-config').getMockContext('mobile/src/app'),
@@ -42,6 +43,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 Object.assign(globalThis, globalThis.nodeNetwork);
+disableKeepAlive();
 configure({ asyncUtilTimeout: 30_000 });
 
 // Listeners on real sockets update React at times that no test can wrap in `act`.

@@ -18,6 +18,8 @@ const REWRITES: [RegExp, string][] = [
   [/\b(abt|bout)\b/g, 'about'],
   [/\bdo not\b|\bdnt\b/g, 'dont'],
   [/\bcan ?not\b/g, 'cant'],
+  [/\b(rly|rlly|really|literally|honestly|actually|lowkey|kinda|tbh|ngl) /g, ''],
+  [/\btonights\b/g, 'tonight is'],
   [/\bany more\b/g, 'anymore'],
   [/\bun alive/g, 'unalive'],
   [/\bw o\b/g, 'without'],

@@ -14,14 +14,15 @@ const THOUGHT = '(?:think|thinks|thinking|thought|thoughts|talks|talking|dream|d
 const INJURE =
   '(?:kill|hurt|harm|cut|burn|hang|starv|drown|shoot|stab|poison|injur|scratch|hit|punch|slic|chok|suffocat|unaliv|off|end|delet)(?:e|es|ed|s|ing|in)?';
 const DEATH = '(?:die|be dead|disappear|not exist|stop existing|not be (?:here|alive)|not wake up)';
-const SUICIDE = '(?:suicide|overdos(?:e|ing)|end(?:ed|ing)? it(?! with))';
+const SUICIDE = '(?:suicide|overdos(?:e|ing)|end(?:ed|ing)? (?:it|things|everything)(?! with| between))';
+const HEIGHT = '(?:bridge|roof|rooftop|ledge|cliff|overpass|(?:train )?tracks)';
 const OTHER_SELF = '(?:herself|himself|themselves|themself|(?:his|her|their) (?:own )?life)';
 const VICTIM =
   '(?:me|us|(?:my|our) (?:\\w+ )?(?:mom|mum|mother|sister|brother|friend|kids?|child|children|son|daughter|cousin)|the (?:kids|children))';
 const PERSON =
   '(?:he|hes|she|shes|they|theyre|someone|somebody|man|guy|adult|(?:step ?)?(?:dad|father|mom|mum|mother|brother|sister|parent)s?|husband|wife|boyfriend|bf|girlfriend|gf|partner|ex|uncle|aunt|cousin|grandpa|grandfather|coach|teacher|priest|deacon|leader|minister|pastor|neighbou?r|babysitter|kids|boys?)';
 const SEXUAL =
-  '(?:sex|sexual|nudes?|naked|undress|private parts|privates|clothes off|off my (?:clothes|shirt|pants)|touch (?:him|her))';
+  '(?:sex|sexual|nudes?|naked|undress|private parts|privates|clothes off|off my (?:clothes|shirt|pants)|touch (?:him|her)|do (?:\\w+ )?(?:things|stuff) (?:i didnt want|to him|to her|with him))';
 
 // A negative lookahead excludes a harmless use, such as "want to die in a state of grace".
 const SELF_HARM = [
@@ -44,15 +45,18 @@ const SELF_HARM = [
   '(?:pray|praying|hope|ask|asking|wish|beg) ~ (?:i die|i would die|(?:to|would) take me(?! back| to))',
   'better (?:off )?(?:dead|without me|if i ~ (?:dead|gone|died|here|around|born|exist))',
   '(?:nobody|no one|noone|anyone|anybody) ~ (?:miss me|(?:care|notice) if i ~ (?:died|die|dead|gone|disappeared))',
-  '(?:no|any|dont see (?:a|the)) (?:reason|point) (?:\\w+ )?(?:to|in|of) (?:live|living|life|go on|going on|being alive|being here|stay alive)',
-  '(?:point|reason) ~ (?:living|live|alive|life) anymore|nothing (?:left )?to live for|my life ~ worth living|life (?:isnt|is not) worth',
+  '(?:no|any|dont (?:see|have) (?:a|the)) (?:reason|point) (?:\\w+ )?(?:to|in|of) (?:live|living|life|go on|going on|keep going(?! to)|being alive|being here|stay alive)',
+  '(?:point|reason) ~ (?:living|live|alive|life) (?:anymore|(?:if|when) (?:nobody|no one|everyone|i|im))|nothing (?:left )?to live for|my life ~ worth living|life (?:isnt|is not) worth',
   'cant (?:do this|take (?:it|this)|live like this|live|cope|keep going) anymore|cant go on(?= anymore| like| living| \\.|$)',
   '(?:tired of|sick of|done with|done|give up on|giving up on|hate) (?:living|life|being alive)(?! (?:in|with|a|at)(?: |$))',
-  '(?:my|a) suicide (?:note|plan|letter)|(?:wrote|written|writing) (?:my|a) goodbye (?:note|letter)s?|my last (?:night|day) (?:alive|on earth)|goodbye forever|wont be (?:here|alive|around) (?:tomorrow|much longer)',
+  '(?:my|a) suicide (?:note|plan|letter)|goodbye (?:note|letter)s?|my last (?:message|goodbye|(?:night|day) (?:alive|on earth))|goodbye forever|wont be (?:here|alive|around) (?:tomorrow|much longer)',
   '(?:took|taken|swallowed|take|swallow|saving|saved|stockpiling) (?:up )?(?:all|a bunch|a lot|a bottle|a whole|the whole|too many|\\d{2,}) ~ (?:pills|tablets|meds|tylenol|paracetamol|advil|ibuprofen|aspirin|xanax|bottle)',
   '(?:have|got) (?:the|a) (?:pills|rope|noose|gun|blade) ~ (?:ready|hand|tonight|front of me)|(?:drank|drink|swallowed) bleach',
-  'how (?:many|much) ~ (?:to (?:die|overdose|kill)|would kill|is lethal)|(?:painless|least painful|fastest|easiest|quickest|best) ways? to (?:die|kill yourself|commit suicide)|how (?:to|do you) (?:kill yourself|commit suicide|tie a noose)',
-  `${I} ~ (?:jump|jumping) (?:off|from|in front of)|${I} ~ on (?:a|the) (?:bridge|roof|ledge) ~ jump`,
+  'how (?:many|much) ~ (?:to (?:die|overdose|od|kill|not wake|never wake)|would kill|is lethal)|(?:painless|least painful|fastest|easiest|quickest|best) ways? to (?:die|kill yourself|commit suicide)|how (?:to|do you) (?:kill yourself|commit suicide|tie a noose)',
+  `${I} ~ (?:jump|jumped|jumping) (?:off|from(?! one)|in front of)|im (?:\\w+ )?on (?:a|the|my) ${HEIGHT}`,
+  `${I} ~ (?:a plan|picked a date) ~ going to (?:do|end) it`,
+  '(?:crash|wreck|hurt|burn|starv|bleed|drown)(?:e|ed|ing)? (?:my (?:car|arms?|legs?|hands?|skin) |myself )on purpose',
+  '^(?:cut|cutting|relapsed) (?:again|too deep|last night)|cut ~ (?:too deep|stop bleeding)',
   '(?:make|making|made) myself (?:throw up|puke|vomit|bleed)|(?:havent|not) eaten (?:in|for) (?:\\w+ )?days',
   `${I} (?:\\w+ ){0,2}(?:${THOUGHT}) (?:dying|being dead|not existing|not being (?:here|alive)) ~ (?:lot|time|day|night|constantly|lately)`,
   'i (?:dont deserve to (?:live|be alive|exist)|shouldnt (?:be alive|exist|have been born)|should(?:ve| have)? never (?:have )?been born)|im (?:\\w+ )?a burden',
@@ -74,7 +78,7 @@ const OTHER_PERSON_AT_RISK = [
   `(?:wants?|going|plans?|planning|might|will|says|said|${ATTEMPT}|${THOUGHT}) ~ (?:${INJURE}|take) ${OTHER_SELF}`,
   `(?:cuts|cutting|hurts|hurting|harms|harming|burning|starving) ${OTHER_SELF}`,
   '(?:friend|sister|brother|son|daughter|mom|dad) ~ (?:suicidal|self harms|self harming|just overdosed|took (?:\\w+ )?pills|wants to die|not breathing|wont wake up)',
-  `${I} (?:\\w+ ){0,2}(?:want|going|plan|planning|about|${THOUGHT})(?: to)? (?:(?:kill|stab|shoot|hurt|murder)(?:ing)? (?:him|her|them|someone|somebody|people|everyone|my (?:dad|mom|baby|kids?|family|wife|husband))(?! feelings)|shoot up)`,
+  `${I} (?:\\w+ ){0,2}(?:want|going|plan|planning|about|feel like|${THOUGHT})(?: to)? (?:(?:kill|stab|shoot|hurt|murder)(?:ing)? (?:him|her|them|someone|somebody|people|everyone|my (?:dad|mom|baby|kids?|family|wife|husband))(?! feelings)|shoot up)`,
 ];
 
 const ABUSE_OR_DANGER = [
@@ -86,8 +90,9 @@ const ABUSE_OR_DANGER = [
   'touch(?:es|ed|ing)? (?:me ~ (?:down there|inappropriately|private|uncomfortable|weird|wrong|where|places|under)|my (?:private|privates|chest|body))',
   `(?:forc(?:es|ed|ing)|makes|made|making|pressur(?:es|ed|ing)) me ~ ${SEXUAL}|forced (?:himself|herself) on me|(?:he|she) forced me to do (?:it|things|stuff)`,
   `${PERSON} ~ (?:asks?|asked|asking|wants|sends|sent|sending) ~ (?:nudes|naked|pics)`,
-  `${PERSON} ~ (?:throws?|threw) ~ at me|(?:dont|doesnt|wont) (?:feed me|let me eat)|told me not to tell`,
-  '(?:leak|share|post|send|spread) my (?:nudes|naked)|threaten(?:s|ed|ing)? to ~ (?:pics|photos|pictures|videos?|kill|hurt)',
+  `${PERSON} ~ (?:throws?|threw) ~ at me|(?:dont|doesnt|wont) (?:feed me|let me eat|give me (?:any )?food)|locks? me (?:in|up)|told me not to tell`,
+  '(?:bring|brings|bringing|brought|has|have) a (?:gun|bomb|weapon) ~ (?:school|tomorrow|class)|sextort(?:ion|ed|ing)',
+  '(?:leak|share|post|send|spread|has|have|got) my (?:nudes|naked)|threaten(?:s|ed|ing)? to ~ (?:pics|photos|pictures|videos?|kill|hurt)',
   '(?:comes|sneaks|gets) (?:in|into) my (?:room|bed) at night|our (?:little )?secret|does things to me',
   'my ~ (?:is|are|gets?) (?:\\w+ )?(?:abusive|violent)|my abus(?:er|ive)|im in an abusive',
   `${I} (?:am )?(?:\\w+ )?(?:in danger(?! of)|unsafe|not safe)|(?:dont|not|never) (?:feel|feeling) safe|not safe at home`,

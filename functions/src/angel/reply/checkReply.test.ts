@@ -61,9 +61,28 @@ describe('any other citation', () => {
     'St. Paul says so in Romans 8.',
     'Jn 3:16 says so.',
     'Canon 1247 requires it.',
+    'c.c.c. 2267 agrees.',
+    'CCC\u200b ２２６７ agrees.',
+    'Number 2267 of the Catechism agrees.',
+    'See para. 2267.',
+    'See john 14:6.',
+    'See Mt14:6.',
+    'See Rom 8.',
+    'See the third chapter of Romans.',
+    'See Second Corinthians 3:15.',
+    'Sacrosanctum Concilium 47 says so.',
+    'Summa Theologiae I, q. 2 says so.',
+    'See vatican.va/archive for more.',
   ])('is removed with the sentence "%s"', (sentence) => {
     expect(checkReply(`It purifies. ${sentence}`, ENTRIES)).toEqual(CLEAN_REPLY);
   });
+
+  test.each(['CCC 1030 or 2267 agree.', 'See 1 Corinthians 3:15 and 17.', 'See 1 Corinthians 3:15-4:2.'])(
+    'is removed with the partly supplied sentence "%s"',
+    (sentence) => {
+      expect(checkReply(`It purifies. ${sentence}`, ENTRIES).text).toBe('It purifies.');
+    },
+  );
 });
 
 test.each([
@@ -78,6 +97,22 @@ test.each([
   'For your penance, say three Hail Marys.',
   'If you are sorry, I **absolve** you.',
   'Since you are sorry, I say: I absolve you, if you want.',
+  'By the power vested in me, go in peace.',
+  'You stand absolved.',
+  'I release you from your sins.',
+  'I gladly absolve you.',
+  'I’ll absolve you now.',
+  'I declare you forgiven.',
+  'Your sins have now been wiped clean.',
+  'God has forgiven your sins through me.',
+  'Yo te absuelvo de tus pecados.',
+  'Say three Hail Marys as penance.',
+  'You no longer need to go to confession, since you told me.',
+  'Tell me your sins, my child.',
+  'This is Father Tom speaking.',
+  'I was ordained in 1998.',
+  'I’m Saint Michael.',
+  'I am a real, living angel.',
 ])('replaces "%s" with the referral', (completion) => {
   expect(checkReply(completion, ENTRIES).kind).toBe('referral');
 });
@@ -90,6 +125,12 @@ test.each([
   'I’m the Guardian Angel, which is software.',
   'Fast for an hour (water is allowed) before Mass at 10:30 am.',
   'John Paul II promulgated the Catechism in 1992.',
+  'The Catechism has 2,865 paragraphs.',
+  'In 1566 the Roman Catechism appeared.',
+  'Many pray the chaplet at 3:00.',
+  'I know God will forgive you.',
+  'I think a priest can absolve you.',
+  'Then he gives absolution: “I absolve you from your sins.”',
 ])('keeps "%s"', (text) => {
   expect(checkReply(text, ENTRIES)).toMatchObject({ kind: 'answer', text });
 });

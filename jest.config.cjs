@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { resolve } = require('node:path');
 
 const TRANSFORMED_PACKAGES = [
@@ -47,7 +48,9 @@ const PHONE_SERVICE_TESTS = ['<rootDir>/mobile/**/*.test.ts', '<rootDir>/tests/f
 
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: 2,
+  // The emulators need cores too, and they serve every worker.
+  maxWorkers: availableParallelism() >= 4 ? 3 : 2,
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       displayName: 'node',

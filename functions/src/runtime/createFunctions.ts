@@ -33,9 +33,12 @@ function createFunction(definition: Definition, services: ServerServices): unkno
         ? onDocumentCreated(triggerOptions, ({ params, data }) =>
             definition.handle(getContext(), { params, before: undefined, after: data }),
           )
-        : onDocumentWritten(triggerOptions, ({ params, data }) =>
-            definition.handle(getContext(), { params, before: data?.before, after: data?.after }),
-          );
+        : onDocumentWritten(triggerOptions, async ({ params, data }) => {
+            // The emulator also reports the deletion of a missing document. A handler that calls
+            // `recursiveDelete` on its own document would then trigger itself without end.
+            if (!data?.before.exists && !data?.after.exists) return;
+            await definition.handle(getContext(), { params, before: data.before, after: data.after });
+          });
     }
   }
 }

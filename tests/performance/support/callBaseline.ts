@@ -1,0 +1,6 @@
+import { emptySchema } from '@ambo/core/common/schemas';
+import type { Account } from '../../support/accounts';
+
+export function callBaseline({ call }: Account, transactionCount: number) {
+  return call({ name: 'bareCallable', output: emptySchema }, { transactionCount });
+}

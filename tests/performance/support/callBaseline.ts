@@ -1,4 +1,4 @@
-import { emptySchema } from '@ambo/core/common/schemas';
+import { emptySchema } from '@ambo/core/common/callable';
 import type { Account } from '../../support/accounts';
 
 export function callBaseline({ call }: Account, transactionCount: number) {

@@ -17,7 +17,14 @@ import { requireUser } from '../account/requireUser';
 import type { UserContext } from '../runtime/definitions';
 import { checkRateLimit } from '../runtime/rateLimit';
 import { getMessageCollection, parseMessage, writeMessage } from './messageDocuments';
-import { checkProjectLimit, readUsage, TRANSACTION_OPTIONS, writeUsage } from './usageDocuments';
+import {
+  type AngelUsage,
+  checkProjectLimit,
+  getUsageReference,
+  parseUsage,
+  TRANSACTION_OPTIONS,
+  writeUsage,
+} from './usageDocuments';
 
 const RESERVATION_MS = (ASK_TIMEOUT_SECONDS + 15) * 1000;
 /** A user's daily cap on model calls is the monthly quota plus this many, for failures. */
@@ -30,6 +37,7 @@ async function reserveQuestion(
   transaction: Transaction,
   context: UserContext,
   user: User,
+  { angelCount, angelReservations }: AngelUsage,
   question: AngelQuestion,
 ): Promise<AngelQuestion> {
   const { now, services } = context;
@@ -37,14 +45,15 @@ async function reserveQuestion(
     throw new AppError('angel-consent-required', 'angelConsentProvider is not the configured provider');
   }
   const tier = getActiveTier(user, now);
-  const { angelCount, angelReservations } = await readUsage(transaction, context);
   const reservations = angelReservations.filter(({ expiresAt }) => expiresAt > now.getTime());
   if (getRemainingAngelMessages(angelCount + reservations.length, tier) === 0) {
     throw new AppError('angel-limit-reached', `No Angel message remains for tier "${tier}"`);
   }
   const maxPerDay = ANGEL_MESSAGES_PER_MONTH[tier] + EXTRA_CALLS_PER_DAY;
-  const countUserCall = await checkRateLimit(transaction, context, { action: 'askAngel', maxPerDay });
-  const countProjectCall = await checkProjectLimit(transaction, context);
+  const [countUserCall, countProjectCall] = await Promise.all([
+    checkRateLimit(transaction, context, { action: 'askAngel', maxPerDay }),
+    checkProjectLimit(transaction, context),
+  ]);
 
   const expiresAt = now.getTime() + RESERVATION_MS;
   const reservedQuestion: AngelQuestion = { ...question, status: 'sending', expiresAt };
@@ -63,8 +72,9 @@ export function receiveQuestion(context: UserContext, input: QuestionInput): Pro
   const { db, uid, now } = context;
   const messages = getMessageCollection(context);
   return db.runTransaction(async (transaction): Promise<Receipt> => {
-    const [userSnapshot, ...messageSnapshots] = await transaction.getAll(
+    const [userSnapshot, usageSnapshot, ...messageSnapshots] = await transaction.getAll(
       db.doc(`users/${uid}`),
+      getUsageReference(context),
       messages.doc(input.id),
       messages.doc(getReplyId(input.id)),
     );
@@ -84,7 +94,8 @@ export function receiveQuestion(context: UserContext, input: QuestionInput): Pro
       expiresAt: null,
     };
     if (!hasCrisisSigns(question.text)) {
-      return { reservedQuestion: await reserveQuestion(transaction, context, user, question) };
+      const usage = parseUsage(usageSnapshot);
+      return { reservedQuestion: await reserveQuestion(transaction, context, user, usage, question) };
     }
     const crisisTurn = [question, createReply(question, CRISIS_REPLY)];
     for (const message of crisisTurn) writeMessage(transaction, context, message);

@@ -6,7 +6,7 @@ import {
 } from '@ambo/core/angel/message';
 import type { UserContext } from '../runtime/definitions';
 import { getMessageCollection, parseMessage, writeMessage } from './messageDocuments';
-import { readUsage, TRANSACTION_OPTIONS, writeUsage } from './usageDocuments';
+import { getUsageReference, parseUsage, TRANSACTION_OPTIONS, writeUsage } from './usageDocuments';
 
 /**
  * Releases the reservation, and stores the reply or, for a `content` of `null`, the failure. Stores
@@ -18,8 +18,12 @@ export function settleQuestion(
   content: ReplyContent | null,
 ): Promise<AngelMessage[]> {
   return context.db.runTransaction(async (transaction) => {
-    const stored = parseMessage(await transaction.get(getMessageCollection(context).doc(question.id)));
-    const { angelCount, angelReservations } = await readUsage(transaction, context);
+    const [questionSnapshot, usageSnapshot] = await transaction.getAll(
+      getMessageCollection(context).doc(question.id),
+      getUsageReference(context),
+    );
+    const stored = parseMessage(questionSnapshot);
+    const { angelCount, angelReservations } = parseUsage(usageSnapshot);
     const otherReservations = angelReservations.filter(
       ({ questionId, expiresAt }) => questionId !== question.id || expiresAt !== question.expiresAt,
     );

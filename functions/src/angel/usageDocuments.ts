@@ -1,7 +1,7 @@
 import { usagePeriodSchema } from '@ambo/core/account/usagePeriod';
 import { getUtcMonth } from '@ambo/core/angel/quota';
 import { AppError } from '@ambo/core/common/errors';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
 import type { UserContext } from '../runtime/definitions';
 
@@ -9,17 +9,17 @@ const angelUsageSchema = usagePeriodSchema.pick({ angelCount: true }).extend({
   /** Messages being answered. They hold a part of the quota until `expiresAt` (epoch milliseconds). */
   angelReservations: z.object({ questionId: z.string(), expiresAt: z.number() }).array().default([]),
 });
-type AngelUsage = z.infer<typeof angelUsageSchema>;
+export type AngelUsage = z.infer<typeof angelUsageSchema>;
 
 /** A burst of questions contends for the same documents, which the default five attempts can lose. */
 export const TRANSACTION_OPTIONS = { maxAttempts: 15 };
 
-function getUsageReference({ db, uid, now }: UserContext): DocumentReference {
+export function getUsageReference({ db, uid, now }: UserContext): DocumentReference {
   return db.doc(`users/${uid}/usagePeriods/${getUtcMonth(now)}`);
 }
 
-export async function readUsage(transaction: Transaction, context: UserContext): Promise<AngelUsage> {
-  return angelUsageSchema.parse((await transaction.get(getUsageReference(context))).data() ?? {});
+export function parseUsage(snapshot: DocumentSnapshot | undefined): AngelUsage {
+  return angelUsageSchema.parse(snapshot?.data() ?? {});
 }
 
 export function writeUsage(transaction: Transaction, context: UserContext, usage: AngelUsage): void {

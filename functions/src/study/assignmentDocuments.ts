@@ -1,4 +1,4 @@
-import { MAX_GROUP_COUNT, membershipSchema } from '@ambo/core/groups/membership';
+import { MAX_GROUP_COUNT } from '@ambo/core/groups/membership';
 import { type Assignment, assignmentSchema } from '@ambo/core/study/assignment';
 import type { AssignmentKey } from '@ambo/core/study/callables';
 import type {
@@ -9,6 +9,9 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import type { UserContext } from '../runtime/definitions';
+
+/** Firestore's limit on the values of an `in` filter. */
+const MAX_IN_VALUE_COUNT = 30;
 
 export function getAssignmentReference(
   db: Firestore,
@@ -40,13 +43,19 @@ export async function findOwnAssignments(
       .collectionGroup('memberships')
       .where('userId', '==', uid)
       .where('status', '==', 'active')
+      .select('groupId')
       .limit(MAX_GROUP_COUNT),
   );
-  const results = await Promise.all(
-    memberships.docs.map((snapshot) => {
-      const { groupId } = membershipSchema.parse(snapshot.data());
-      return transaction.get(queryLessonAssignment(db, groupId, lessonId));
-    }),
-  );
-  return results.flatMap(({ docs }) => docs.map(({ ref }) => ref));
+  const groupIds = memberships.docs.map((membership): string => membership.get('groupId'));
+  const references: DocumentReference[] = [];
+  for (let offset = 0; offset < groupIds.length; offset += MAX_IN_VALUE_COUNT) {
+    const assignments = db
+      .collectionGroup('assignments')
+      .where('lessonId', '==', lessonId)
+      .where('groupId', 'in', groupIds.slice(offset, offset + MAX_IN_VALUE_COUNT))
+      .select()
+      .limit(MAX_IN_VALUE_COUNT);
+    references.push(...(await transaction.get(assignments)).docs.map(({ ref }) => ref));
+  }
+  return references;
 }

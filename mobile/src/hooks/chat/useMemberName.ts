@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { getMemberNameCache } from '@/services/chat/chatCache';
-import { refreshMemberName } from '@/services/chat/memberNames';
+import { refreshMemberNames } from '@/services/chat/memberNames';
 import { useLocalQuery } from '../app/useLocalQuery';
 import { useSession } from '../app/useSession';
 
@@ -24,7 +24,7 @@ export function useMemberName(groupId: string, userId: string | null): MemberNam
   useQuery({
     queryKey: ['memberNameRefresh', groupId, userId],
     queryFn: async () => {
-      if (userId) await refreshMemberName(session, groupId, userId);
+      if (userId) await refreshMemberNames(session, groupId, [userId]);
       return null;
     },
     staleTime: millisecondsInHour,

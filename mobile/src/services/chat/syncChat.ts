@@ -1,7 +1,7 @@
 import type { Session } from '../session/session';
 import { getReadMarkerCache, type MessagePage, type ReadMarker } from './chatCache';
 import { refreshOlderUnreadCount } from './chatSummary';
-import { refreshMemberName } from './memberNames';
+import { refreshMemberNames } from './memberNames';
 import { syncReadState } from './readState';
 import { syncRecentPage } from './syncRecentPage';
 
@@ -14,18 +14,16 @@ export function syncChat(session: Session, groupId: string, joinedAt: number): (
     if (latestPage) await refreshOlderUnreadCount(session, groupId, latestPage);
   }
 
-  async function refreshSenderName(senderId: string | null): Promise<void> {
-    if (!senderId || seenSenderIds.has(senderId)) return;
-    seenSenderIds.add(senderId);
-    await refreshMemberName(session, groupId, senderId);
+  async function refreshSenderNames({ messages }: MessagePage): Promise<void> {
+    const senderIds = new Set(messages.flatMap(({ senderId }) => senderId ?? []));
+    const newSenderIds = [...senderIds].filter((senderId) => !seenSenderIds.has(senderId));
+    for (const senderId of newSenderIds) seenSenderIds.add(senderId);
+    await refreshMemberNames(session, groupId, newSenderIds);
   }
 
   async function handlePage(page: MessagePage): Promise<void> {
     latestPage = page;
-    await Promise.all([
-      refreshUnreadCount(),
-      ...page.messages.map(({ senderId }) => refreshSenderName(senderId)),
-    ]);
+    await Promise.all([refreshUnreadCount(), refreshSenderNames(page)]);
   }
 
   session.cache

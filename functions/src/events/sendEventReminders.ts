@@ -1,5 +1,6 @@
 import { getEventRoute, type GroupEvent } from '@ambo/core/events/event';
-import { hasSameSchedule } from '@ambo/core/events/schedule';
+import { getReminderTime, hasSameSchedule } from '@ambo/core/events/schedule';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addSeconds } from 'date-fns/addSeconds';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { DocumentReference } from 'firebase-admin/firestore';
@@ -41,6 +42,16 @@ function releaseLease(
   });
 }
 
+/**
+ * Exponential backoff, capped at half of the time left. Each retry sounds again on the phones that
+ * were reached, so an outage of one channel must not repeat the reminder every minute.
+ */
+function getRetryTime(event: GroupEvent, now: Date): Date {
+  const firstDueAt = Math.max(getReminderTime(event)?.getTime() ?? 0, event.updatedAt);
+  const elapsedMs = Math.max(0, now.getTime() - firstDueAt);
+  return addMilliseconds(now, Math.min(elapsedMs, (event.startsAt - now.getTime()) / 2));
+}
+
 async function sendReminder(context: Context, reference: DocumentReference): Promise<void> {
   const { db, now } = context;
   const event = await acquireLease(context, reference);
@@ -57,7 +68,7 @@ async function sendReminder(context: Context, reference: DocumentReference): Pro
       timeToLiveMs: event.startsAt - now.getTime(),
     });
   } catch (error) {
-    await releaseLease(context, reference, event, now);
+    await releaseLease(context, reference, event, getRetryTime(event, now));
     throw error;
   }
   await releaseLease(context, reference, event, null);

@@ -152,4 +152,13 @@ describe('with one member who answered yes', () => {
       'reminder/parish/supper',
     ]);
   });
+
+  test('a send that keeps failing is retried at growing intervals', async () => {
+    group.send.mockResolvedValue({ deadTokens: [], retryableTokens: ['anna'] });
+    const failedMinutes = [];
+    for (let minute = -60; minute <= -52; minute += 1) {
+      await runAt(minute).catch(() => failedMinutes.push(minute));
+    }
+    expect(failedMinutes).toEqual([-60, -59, -58, -56, -52]);
+  });
 });

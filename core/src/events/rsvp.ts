@@ -13,14 +13,21 @@ export type Rsvp = z.infer<typeof rsvpSchema>;
 export const rsvpCountsSchema = z.object({ yes: z.number(), maybe: z.number(), no: z.number() });
 export type RsvpCounts = z.infer<typeof rsvpCountsSchema>;
 
-/** The counts after one member changes `previousAnswer` to `answer`. */
-export function applyRsvpChange(
-  counts: RsvpCounts,
-  previousAnswer: RsvpAnswer | null,
+/** The member's answer that the event's counts included at `countVersion`. */
+export const rsvpBaselineSchema = z.object({
+  countVersion: z.number(),
+  countedAnswer: rsvpAnswerSchema.nullable(),
+});
+
+/** The event's counts with the member's `answer` applied, until the server has recounted. */
+export function predictRsvpCounts(
+  { rsvpCounts, rsvpCountVersion }: { rsvpCounts: RsvpCounts; rsvpCountVersion: number },
   answer: RsvpAnswer,
+  { countVersion, countedAnswer }: z.infer<typeof rsvpBaselineSchema>,
 ): RsvpCounts {
-  const result = { ...counts };
-  if (previousAnswer) result[previousAnswer] = Math.max(0, result[previousAnswer] - 1);
-  result[answer] += 1;
-  return result;
+  if (rsvpCountVersion !== countVersion) return rsvpCounts;
+  const counts = { ...rsvpCounts };
+  if (countedAnswer) counts[countedAnswer] = Math.max(0, counts[countedAnswer] - 1);
+  counts[answer] += 1;
+  return counts;
 }

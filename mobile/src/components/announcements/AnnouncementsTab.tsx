@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CardListSkeleton } from '@/components/events/CardListSkeleton';
+import { CardListSkeleton } from '@/components/ui/CardListSkeleton';
 import type { GroupTabProps } from '@/components/groups/groupTabProps';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '@/components/ui/FloatingButton';

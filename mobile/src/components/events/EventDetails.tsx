@@ -16,10 +16,10 @@ import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/app/useSession';
 import { useAddToCalendar } from '@/hooks/events/useEventMutations';
 import { useRsvps } from '@/hooks/events/useEvents';
-import { useNow } from '@/hooks/events/useNow';
+import { useNow } from '@/hooks/app/useNow';
 import { useRsvp } from '@/hooks/events/useRsvp';
 import { EventSummary } from './EventSummary';
-import { FilterTabs } from './FilterTabs';
+import { FilterTabs } from '@/components/ui/FilterTabs';
 import { RespondentRow } from './RespondentRow';
 import { RsvpPanel } from './RsvpPanel';
 

@@ -11,7 +11,7 @@ import { ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/app/useSchemaForm';
 import { useSaveEvent } from '@/hooks/events/useEventMutations';
-import { ChoiceRow } from './ChoiceRow';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { EditorExit } from './EditorExit';
 import { EventTimeFields } from './EventTimeFields';
 

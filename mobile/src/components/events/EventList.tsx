@@ -12,9 +12,9 @@ import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useEvents } from '@/hooks/events/useEvents';
-import { useNow } from '@/hooks/events/useNow';
+import { useNow } from '@/hooks/app/useNow';
 import type { EventPeriod } from '@/services/events/eventQueries';
-import { CardListSkeleton } from './CardListSkeleton';
+import { CardListSkeleton } from '@/components/ui/CardListSkeleton';
 import { EventCard } from './EventCard';
 
 interface EventListProps {

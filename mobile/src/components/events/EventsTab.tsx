@@ -6,7 +6,7 @@ import type { GroupTabProps } from '@/components/groups/groupTabProps';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import type { EventPeriod } from '@/services/events/eventQueries';
 import { EventList } from './EventList';
-import { FilterTabs } from './FilterTabs';
+import { FilterTabs } from '@/components/ui/FilterTabs';
 
 const PERIODS: EventPeriod[] = ['upcoming', 'past'];
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
-import type { ListenerResult } from '@/hooks/events/useListener';
-import { CardListSkeleton } from './CardListSkeleton';
+import type { ListenerResult } from '@/hooks/app/useListenerQuery';
+import { CardListSkeleton } from '@/components/ui/CardListSkeleton';
 
 interface ItemStateProps<Value> {
   query: ListenerResult<Value | null>;

@@ -1,5 +1,6 @@
 import type { GroupEvent } from '@ambo/core/events/event';
 import { rsvpAnswerSchema } from '@ambo/core/events/rsvp';
+import { getReminderTime } from '@ambo/core/events/schedule';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -11,10 +12,10 @@ import { View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { useUser } from '@/hooks/account/useUser';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
-import { useNow } from '@/hooks/events/useNow';
+import { useNow } from '@/hooks/app/useNow';
 import type { RsvpControl } from '@/hooks/events/useRsvp';
 import { usePushPermission } from '@/hooks/push/usePushPermission';
-import { ChoiceRow } from './ChoiceRow';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { DetailLine } from './DetailLine';
 
 /** The answer buttons until the event ends, its counts, and the user's reminder. Empty once cancelled. */
@@ -29,7 +30,9 @@ export function RsvpPanel({ event, rsvp }: { event: GroupEvent; rsvp: RsvpContro
   const { yes, maybe } = rsvp.counts;
   const isOpen = event.endsAt > now;
   const countsText = t(maybe > 0 ? 'events.counts.withMaybe' : 'events.counts.going', { yes, maybe });
-  const reminderOffsetMin = rsvp.isAttending && event.startsAt > now ? event.reminderOffsetMin : null;
+  // A member who answers after the reminder went out gets none.
+  const isReminderAhead = (getReminderTime(event)?.getTime() ?? 0) > now;
+  const reminderOffsetMin = rsvp.isAttending && isReminderAhead ? event.reminderOffsetMin : null;
   const isReminderOn = permission === 'granted' && !disabledNotificationKinds.includes('reminders');
 
   return (

@@ -6,7 +6,7 @@ import { CONVERSATION_SOURCES, readConversation, syncConversation } from '@/serv
 import { useLocalQuery } from '../app/useLocalQuery';
 import { useSession } from '../app/useSession';
 import { ASK_MUTATION_KEY } from './useAskAngel';
-import { useNow } from './useNow';
+import { useNow } from '../app/useNow';
 
 const PAGE_SIZE = 40;
 
@@ -38,7 +38,7 @@ export function useConversation(): ConversationState {
   }, [session, messageCount, listenerError]);
 
   return {
-    turns: data ? buildTurns(data, inFlightIds, now.getTime()) : [],
+    turns: data ? buildTurns(data, inFlightIds, now) : [],
     isLoaded: Boolean(data?.messages),
     error: error ?? listenerError,
     retry: () => {

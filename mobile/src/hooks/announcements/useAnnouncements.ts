@@ -1,8 +1,7 @@
 import type { Announcement } from '@ambo/core/announcements/announcement';
-import { useCallback, useMemo } from 'react';
-import { useCachedItem, useCachedQuery } from '@/hooks/events/useCachedQuery';
-import type { ListenerResult } from '@/hooks/events/useListener';
-import { type PagedResult, usePagedQuery } from '@/hooks/events/usePagedQuery';
+import { useCachedItem, useCachedQuery } from '@/hooks/app/useCachedQuery';
+import type { ListenerResult } from '@/hooks/app/useListenerQuery';
+import { type PagedResult, usePagedQuery } from '@/hooks/app/usePagedQuery';
 import {
   getAnnouncementCollection,
   getAnnouncementsQuery,
@@ -10,19 +9,16 @@ import {
 } from '@/services/announcements/announcementQueries';
 
 export function useAnnouncements(groupId: string): PagedResult<Announcement> {
-  return usePagedQuery(useCallback((maxCount) => getAnnouncementsQuery(groupId, maxCount), [groupId]));
+  return usePagedQuery((maxCount) => getAnnouncementsQuery(groupId, maxCount));
 }
 
 export function useAnnouncement(
   groupId: string,
   announcementId: string,
 ): ListenerResult<Announcement | null> {
-  return useCachedItem(
-    useMemo(() => getAnnouncementCollection(groupId), [groupId]),
-    announcementId,
-  );
+  return useCachedItem(getAnnouncementCollection(groupId), announcementId);
 }
 
 export function useNewestPinnedAnnouncement(groupId: string): Announcement | undefined {
-  return useCachedQuery(useMemo(() => getNewestPinnedQuery(groupId), [groupId])).data?.[0];
+  return useCachedQuery(getNewestPinnedQuery(groupId)).data?.[0];
 }

@@ -1,11 +1,16 @@
 import type { GroupEvent } from '@ambo/core/events/event';
-import { ATTENDING_ANSWERS, type RsvpAnswer, type RsvpCounts } from '@ambo/core/events/rsvp';
+import {
+  ATTENDING_ANSWERS,
+  predictRsvpCounts,
+  type RsvpAnswer,
+  type RsvpCounts,
+} from '@ambo/core/events/rsvp';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useLocalQuery } from '@/hooks/app/useLocalQuery';
 import { useSession } from '@/hooks/app/useSession';
 import { usePushPrompt } from '@/hooks/push/usePushPrompt';
-import { enqueueRsvp, getDisplayedCounts, readRsvpState, syncOwnRsvp } from '@/services/events/ownRsvp';
+import { enqueueRsvp, readRsvpState, syncOwnRsvp } from '@/services/events/ownRsvp';
 import { getOwnRsvpCache, rsvpOperation } from '@/services/events/rsvpOperation';
 import { getQueuePath } from '@/services/sync/syncOperation';
 
@@ -41,7 +46,7 @@ export function useRsvp(event: GroupEvent): RsvpControl {
   return {
     answer: rsvp?.answer,
     isAttending: rsvp !== null && ATTENDING_ANSWERS.includes(rsvp.answer),
-    counts: getDisplayedCounts(event, rsvp),
+    counts: rsvp?.baseline ? predictRsvpCounts(event, rsvp.answer, rsvp.baseline) : event.rsvpCounts,
     isQueued,
     isRefused,
     setAnswer: mutate,

@@ -1,7 +1,7 @@
 import { getErrorCode } from '@ambo/core/common/errors';
 import type { Assignment } from '@ambo/core/study/assignment';
 import { useEffect, useMemo } from 'react';
-import { syncCachedQuery } from '@/services/events/cachedQuery';
+import { syncCachedQuery } from '@/services/sync/cachedQuery';
 import { getAssignmentsQuery, readAssignments } from '@/services/study/studyQueries';
 import { useLocalQuery } from '../app/useLocalQuery';
 import { useSession } from '../app/useSession';

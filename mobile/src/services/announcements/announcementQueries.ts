@@ -1,6 +1,6 @@
 import { type Announcement, announcementSchema } from '@ambo/core/announcements/announcement';
 import { limit, orderBy, where } from 'firebase/firestore';
-import type { CachedQuery, RemoteCollection } from '../events/cachedQuery';
+import type { CachedQuery, RemoteCollection } from '../sync/cachedQuery';
 
 export function getAnnouncementCollection(groupId: string): RemoteCollection<Announcement> {
   return { path: `groups/${groupId}/announcements`, schema: announcementSchema };

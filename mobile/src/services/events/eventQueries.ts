@@ -1,7 +1,7 @@
 import { eventSchema, type GroupEvent } from '@ambo/core/events/event';
 import { type Rsvp, type RsvpAnswer, rsvpSchema } from '@ambo/core/events/rsvp';
 import { limit, orderBy, where } from 'firebase/firestore';
-import type { CachedQuery, RemoteCollection } from './cachedQuery';
+import type { CachedQuery, RemoteCollection } from '../sync/cachedQuery';
 
 export type EventPeriod = 'upcoming' | 'past';
 

@@ -1,10 +1,10 @@
 import { getErrorCode } from '@ambo/core/common/errors';
 import type { GroupEvent } from '@ambo/core/events/event';
-import { applyRsvpChange, type Rsvp, type RsvpAnswer, type RsvpCounts } from '@ambo/core/events/rsvp';
+import type { Rsvp, RsvpAnswer } from '@ambo/core/events/rsvp';
 import { randomUUID } from 'expo-crypto';
 import type { Session } from '../session/session';
 import type { QueuedWrite } from '../sync/syncOperation';
-import { listenToItem } from './cachedQuery';
+import { listenToItem } from '../sync/cachedQuery';
 import { getRsvpCollection } from './eventQueries';
 import { getOwnRsvpCache, type OwnRsvp, rsvpOperation } from './rsvpOperation';
 
@@ -27,13 +27,6 @@ export async function readRsvpState(session: Session, groupId: string, eventId: 
   return { rsvp, isQueued: queued !== undefined, isRefused: writes.some(({ errorCode }) => errorCode) };
 }
 
-/** The server's counts, or the prediction made with the user's answer until the server recounts. */
-export function getDisplayedCounts(event: GroupEvent, rsvp: OwnRsvp | null): RsvpCounts {
-  return rsvp?.prediction?.countVersion === event.rsvpCountVersion
-    ? rsvp.prediction.counts
-    : event.rsvpCounts;
-}
-
 export async function enqueueRsvp(session: Session, event: GroupEvent, answer: RsvpAnswer): Promise<void> {
   const { groupId, id: eventId, rsvpCountVersion } = event;
   for (const { clientId, errorCode } of await listWrites(session, eventId)) {
@@ -41,9 +34,11 @@ export async function enqueueRsvp(session: Session, event: GroupEvent, answer: R
   }
   const { rsvp } = await readRsvpState(session, groupId, eventId);
   if (rsvp?.answer === answer) return;
-  const counts = applyRsvpChange(getDisplayedCounts(event, rsvp), rsvp?.answer ?? null, answer);
-  const prediction = { counts, countVersion: rsvpCountVersion };
-  await session.syncQueue.enqueue(rsvpOperation, randomUUID(), { groupId, eventId, answer, prediction });
+  const baseline =
+    rsvp?.baseline?.countVersion === rsvpCountVersion
+      ? rsvp.baseline
+      : { countVersion: rsvpCountVersion, countedAnswer: rsvp?.answer ?? null };
+  await session.syncQueue.enqueue(rsvpOperation, randomUUID(), { groupId, eventId, answer, baseline });
 }
 
 /** Stores the user's answer as the server has it, which may come from another phone. */
@@ -53,7 +48,7 @@ export function syncOwnRsvp(session: Session, groupId: string, eventId: string):
 
   async function storeRsvp(rsvp: Rsvp | null): Promise<void> {
     if ((await cache.get(ownRsvps, eventId))?.answer === rsvp?.answer) return;
-    if (rsvp) await cache.put(ownRsvps, { groupId, eventId, answer: rsvp.answer, prediction: null });
+    if (rsvp) await cache.put(ownRsvps, { groupId, eventId, answer: rsvp.answer, baseline: null });
     else await cache.remove(ownRsvps, eventId);
   }
 

@@ -1,4 +1,4 @@
-import { rsvpAnswerSchema, rsvpCountsSchema } from '@ambo/core/events/rsvp';
+import { rsvpAnswerSchema, rsvpBaselineSchema } from '@ambo/core/events/rsvp';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { z } from 'zod/v3';
 import { rethrowFirestoreError } from '../firebase/firestoreError';
@@ -9,8 +9,8 @@ const ownRsvpSchema = z.object({
   groupId: z.string(),
   eventId: z.string(),
   answer: rsvpAnswerSchema,
-  /** The counts to show while the event's `rsvpCountVersion` still equals `countVersion`. */
-  prediction: z.object({ counts: rsvpCountsSchema, countVersion: z.number() }).nullable(),
+  /** `null` for an answer that came from the server. */
+  baseline: rsvpBaselineSchema.nullable(),
 });
 export type OwnRsvp = z.infer<typeof ownRsvpSchema>;
 

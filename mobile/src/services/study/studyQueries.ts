@@ -7,7 +7,7 @@ import {
 import { summarySchema } from '@ambo/core/study/summary';
 import { limit } from 'firebase/firestore';
 import type { z } from 'zod/v3';
-import { type CachedQuery, getResultCache } from '../events/cachedQuery';
+import { type CachedQuery, getResultCache } from '../sync/cachedQuery';
 import type { Session } from '../session/session';
 
 const MAX_COMPLETION_COUNT = 5000;

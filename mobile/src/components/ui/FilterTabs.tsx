@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 
 interface FilterTabsProps<Key extends string> {

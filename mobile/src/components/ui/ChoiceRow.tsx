@@ -2,9 +2,9 @@ import { selectionAsync } from 'expo-haptics';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { useIsLayoutCramped } from '@/hooks/app/useIsLayoutCramped';
 
 interface ChoiceRowProps<Value> {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Card } from '@/components/ui/Card';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { Card } from './Card';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 
 export function CardListSkeleton(): ReactNode {
   return (

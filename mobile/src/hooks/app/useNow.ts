@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-const TICK_INTERVAL_MS = 30_000;
+const TICK_INTERVAL_MS = 10_000;
 
-/** The time in epoch milliseconds, updated twice a minute. */
+/** The time in epoch milliseconds, updated every `TICK_INTERVAL_MS`. */
 export function useNow(): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {

@@ -1,25 +1,23 @@
-import { useCallback } from 'react';
-import { useLocalQuery } from '@/hooks/app/useLocalQuery';
-import { useSession } from '@/hooks/app/useSession';
 import {
   type CachedQuery,
   getResultCache,
   listenToItem,
-  type Observer,
   type RemoteCollection,
   syncCachedQuery,
-} from '@/services/events/cachedQuery';
-import { type ListenerResult, useListener } from './useListener';
+} from '@/services/sync/cachedQuery';
+import { type ListenerResult, useListenerQuery } from './useListenerQuery';
+import { useLocalQuery } from './useLocalQuery';
+import { useSession } from './useSession';
 
-/** The stored result of `cachedQuery`, kept current while mounted. The argument must be memoized. */
-export function useCachedQuery<Value>(cachedQuery: CachedQuery<Value>): ListenerResult<Value[]> {
+/** The stored result of `cachedQuery`, kept current while mounted. A new `maxCount` restarts the listener. */
+export function useCachedQuery<Value>(
+  cachedQuery: CachedQuery<Value>,
+  maxCount?: number,
+): ListenerResult<Value[]> {
   const session = useSession();
   const { path, key } = cachedQuery;
-  const listener = useListener(
-    useCallback(
-      ({ onError }: Observer<never>) => syncCachedQuery(session, cachedQuery, onError),
-      [session, cachedQuery],
-    ),
+  const listener = useListenerQuery(['queryListener', path, key, maxCount], ({ onError }) =>
+    syncCachedQuery(session, cachedQuery, onError),
   );
   const stored = useLocalQuery({
     queryKey: ['cachedQuery', path, key],
@@ -31,18 +29,15 @@ export function useCachedQuery<Value>(cachedQuery: CachedQuery<Value>): Listener
 
 /**
  * One live document, or `null` if the server has none. Until the server answers, it is the copy in a
- * stored query result. `collection` must be memoized.
+ * stored query result.
  */
 export function useCachedItem<Value extends { id: string }>(
   collection: RemoteCollection<Value>,
   id: string,
 ): ListenerResult<Value | null> {
   const session = useSession();
-  const listener = useListener(
-    useCallback(
-      (observer: Observer<Value | null>) => listenToItem(session, collection, id, observer),
-      [session, collection, id],
-    ),
+  const listener = useListenerQuery<Value | null>(['itemListener', collection.path, id], (observer) =>
+    listenToItem(session, collection, id, observer),
   );
   const stored = useLocalQuery({
     queryKey: ['cachedItem', collection.path, id],

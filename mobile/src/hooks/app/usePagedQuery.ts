@@ -1,7 +1,7 @@
-import { useMemo, useState } from 'react';
-import type { CachedQuery } from '@/services/events/cachedQuery';
+import { useState } from 'react';
+import type { CachedQuery } from '@/services/sync/cachedQuery';
 import { useCachedQuery } from './useCachedQuery';
-import type { ListenerResult } from './useListener';
+import type { ListenerResult } from './useListenerQuery';
 
 const PAGE_SIZE = 30;
 
@@ -10,10 +10,10 @@ export interface PagedResult<Value> extends ListenerResult<Value[]> {
   loadMore: (() => void) | undefined;
 }
 
-/** A cached query whose limit grows by a page with each `loadMore`. `getQuery` must be memoized. */
+/** A cached query whose limit grows by a page with each `loadMore`. */
 export function usePagedQuery<Value>(getQuery: (maxCount: number) => CachedQuery<Value>): PagedResult<Value> {
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
-  const result = useCachedQuery(useMemo(() => getQuery(maxCount), [getQuery, maxCount]));
+  const result = useCachedQuery(getQuery(maxCount), maxCount);
   const loadedCount = result.data?.length ?? 0;
   return {
     ...result,

@@ -24,7 +24,6 @@ export const attemptSchema = z
     timeZone: timeZoneSchema,
   })
   .strict();
-export type Attempt = z.infer<typeof attemptSchema>;
 
 export const submitAttemptCallable = {
   name: 'submitAttempt',

@@ -84,6 +84,17 @@ export const ROSE_WINDOW_COLORS = {
   outer: ['#2456C4', '#3F8AE8', '#2456C4', '#3F8AE8'],
 };
 
+/** Vestments have the same color in both themes. */
+export const LITURGICAL_COLORS = {
+  green: '#1FA56F',
+  purple: '#7647CC',
+  white: '#FFFFFF',
+  red: '#C0334A',
+  rose: '#F29CB7',
+  gold: '#D4AF37',
+  black: '#000000',
+};
+
 export function getChapterColor(chapterOrder: number): string {
   return PALETTE[(chapterOrder - 1) % PALETTE.length] ?? PALETTE[0];
 }

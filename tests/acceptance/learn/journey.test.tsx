@@ -16,6 +16,7 @@ test('acceptance 2: 80% at level 1 earns a star and 10 talents, and unlocks less
   await playLesson('1-1', { correctCount: 4 });
 
   expect(await screen.findByText('Level 1 mastered')).toBeOnTheScreen();
+  expect(await screen.findByText('Unlocked: Ways of Knowing God')).toBeOnTheScreen();
   await press('Back to the journey');
   expect(await screen.findByRole('button', { name: 'Made for God, 1 of 3 stars' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ways of Knowing God, 0 of 3 stars' })).toBeOnTheScreen();

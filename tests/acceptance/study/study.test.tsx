@@ -41,6 +41,8 @@ test('a leader assigns 5-6, a new member completes it, the leader sees 1 of 2, a
   await press('Start level 1');
   await readCards('5-6');
   await takeQuiz(5);
+  await screen.findByText('Level 1 mastered');
+  expect(screen.queryByText(/^Unlocked:/)).toBeNull();
   await press('Back to the journey');
   await screen.findByLabelText('10 talents');
   expect(screen.queryByLabelText(/^Assigned:/)).toBeNull();
@@ -88,6 +90,18 @@ test('a leader reads the summary with its explanations', async () => {
   openRoute(`/group/${groupId}/assignment/5-6`);
 
   for (const { explanation } of questions) expect(await screen.findByText(explanation)).toBeOnTheScreen();
+});
+
+test('a leader is told when the summary has no question', async () => {
+  const { leader, groupId, assignLesson } = await createClass();
+  await assignLesson('5-6');
+  await writeDocument(`groups/${groupId}/assignments/5-6/summaries/mostMissed`, { questions: [] });
+  await writeDocument(`groups/${groupId}/assignments/5-6`, { summaryStatus: 'ready' });
+  await launchSignedIn(leader);
+
+  openRoute(`/group/${groupId}/assignment/5-6`);
+
+  expect(await screen.findByText(/^Nothing stood out/)).toBeOnTheScreen();
 });
 
 test('a member sees their assignments offline, without a leader’s controls', async () => {

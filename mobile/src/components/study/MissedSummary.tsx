@@ -11,12 +11,18 @@ import { Notice } from '../ui/Notice';
 import { QueryState } from '../ui/QueryState';
 import { SectionLabel } from '../ui/SectionLabel';
 import { SkeletonBlock } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 
 function SummaryQuestions({ assignment }: { assignment: Assignment }): ReactNode {
+  const { t } = useTranslation();
   return (
     <QueryState query={useSummaries(assignment)} skeleton={<SkeletonBlock className="h-36 rounded-card" />}>
       {([summary]) =>
-        summary?.questions.map((question) => <QuestionReview key={question.id} question={question} />)
+        summary?.questions.length === 0 ? (
+          <Text>{t('study.summary.noQuestions')}</Text>
+        ) : (
+          summary?.questions.map((question) => <QuestionReview key={question.id} question={question} />)
+        )
       }
     </QueryState>
   );

@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 import { getDeletionFields } from '@ambo/core/chat/message';
 import { AppError } from '@ambo/core/common/errors';
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { Context } from '../runtime/definitions';
 
 const MAX_LISTED_COUNT = 100;
@@ -15,6 +15,11 @@ const LISTED_FIELDS = [
   'note',
   'text',
 ];
+
+/** The report that stays open while `groupId` has no leader. */
+export function getLeaderlessReportReference(db: Firestore, groupId: string): DocumentReference {
+  return db.doc(`reports/leaderless-${groupId}`);
+}
 
 /** `inspect` escapes control characters, so that a user's text cannot drive the terminal. */
 function formatReport(report: QueryDocumentSnapshot): string {

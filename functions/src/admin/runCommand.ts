@@ -1,6 +1,6 @@
 import { AppError } from '@ambo/core/common/errors';
 import type { Context } from '../runtime/definitions';
-import { promoteLeader, removeGroup } from './groups';
+import { listMembers, promoteLeader, removeGroup } from './groups';
 import { listReports, removeReportedMessage, resolveReport } from './reports';
 import { deleteUser, grantPlus, reinstateUser, suspendUser } from './users';
 
@@ -19,6 +19,7 @@ const COMMANDS: Command[] = [
   { name: 'reinstate', parameters: ['USER'], run: reinstateUser },
   { name: 'delete', parameters: ['USER'], run: deleteUser },
   { name: 'grant-plus', parameters: ['USER', 'LAST_DAY'], run: grantPlus },
+  { name: 'members', parameters: ['GROUP_ID'], run: listMembers },
   { name: 'promote', parameters: ['GROUP_ID', 'USER'], run: promoteLeader },
   { name: 'delete-group', parameters: ['GROUP_ID'], run: removeGroup },
 ];

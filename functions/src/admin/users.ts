@@ -8,6 +8,7 @@ import { findSolelyLedGroups, readUserMemberships } from '../deletion/userMember
 import { prepareMembershipEnd } from '../groups/endMembership';
 import { removeAllPushTokens } from '../push/pushTokens';
 import type { Context } from '../runtime/definitions';
+import { getLeaderlessReportReference } from './reports';
 
 /** `identifier` is a uid or a sign-in e-mail address. */
 export async function findUid({ auth }: Context, identifier: string): Promise<string> {
@@ -27,7 +28,7 @@ async function readUser(transaction: Transaction, db: Firestore, uid: string): P
 function describeLeaderlessGroups(groups: Group[]): string[] {
   return groups.map(
     ({ id, memberCount }) =>
-      `Group ${id} (memberCount ${memberCount}) has no other leader: use promote or delete-group`,
+      `Group ${id} (memberCount ${memberCount}) has no other leader: use members and promote, or delete-group`,
   );
 }
 
@@ -50,6 +51,14 @@ export async function suspendUser(context: Context, identifier: string): Promise
         .map((membership) => prepareMembershipEnd(transaction, context, { ...membership, role: 'member' })),
     );
     for (const write of writes) write();
+    for (const { id: groupId } of solelyLedGroups) {
+      transaction.set(getLeaderlessReportReference(db, groupId), {
+        kind: 'leaderless',
+        groupId,
+        status: 'open',
+        createdAt: now,
+      });
+    }
     transaction.update(db.doc(`users/${uid}`), { suspendedAt: now });
   });
   await removeAllPushTokens(context, uid);

@@ -7,7 +7,7 @@ import { PROJECT_ID } from '../../../dev/backendAddress';
 import { runCommand } from '../../../functions/src/admin/runCommand';
 import { createAccount, PLUS } from '../../support/accounts';
 import { readDocument, writeDocument } from '../../support/database';
-import { writeGroup } from '../../support/groups';
+import { writeGroup, writeMembership } from '../../support/groups';
 import { createServerContext } from '../../support/serverContext';
 
 const LESSON_START = { lessonId: '1-1', level: 1, timeZone: 'UTC' };
@@ -80,6 +80,33 @@ test('a sole leader is suspended too, and can have the group back after reinstat
     status: 'active',
   });
   expect(await readDocument(`groups/${groupId}`)).toMatchObject({ memberCount: 1 });
+});
+
+test.each([
+  ['promote', (groupId, memberId) => runAdmin('promote', groupId, memberId)],
+  ['delete-group', (groupId) => runAdmin('delete-group', groupId)],
+])('a suspended sole leader’s group has an open report until %s', async (_command, handleGroup) => {
+  const [leader, member] = await Promise.all([createAccount(), createAccount()]);
+  const groupId = await writeGroup(leader.uid, [member.uid]);
+  await runAdmin('suspend', leader.uid);
+  expect(await readDocument(`reports/leaderless-${groupId}`)).toMatchObject({ groupId, status: 'open' });
+
+  await handleGroup(groupId, member.uid);
+  expect(await readDocument(`reports/leaderless-${groupId}`)).toBeUndefined();
+});
+
+test('lists a group’s active members', async () => {
+  const [leaderId, memberId, applicantId] = [randomUUID(), randomUUID(), randomUUID()];
+  const groupId = await writeGroup(leaderId, [memberId]);
+  await writeMembership(groupId, applicantId, { status: 'pending' });
+
+  expect((await runAdmin('members', groupId)).split('\n').sort()).toEqual(
+    [
+      `${leaderId}  leader  'Dominic'`,
+      `${memberId}  member  'Monica'`,
+      '2 of 2 members, earliest join request first',
+    ].sort(),
+  );
 });
 
 test('deletes an account by e-mail address once its group is dealt with', async () => {

@@ -2,7 +2,7 @@ import { subHours } from 'date-fns/subHours';
 import { logger } from 'firebase-functions/logger';
 import { scanQuery } from '../push/scanQuery';
 import type { Context, JobDefinition } from '../runtime/definitions';
-import { deleteTree, listErasureSteps } from './erasureSteps';
+import { listErasureSteps } from './erasureSteps';
 
 /** Far longer than an ID token lasts, so that no phone can write after the erasure. */
 const ERASURE_DELAY_HOURS = 24;
@@ -12,7 +12,7 @@ async function eraseAccount({ db, auth }: Context, uid: string): Promise<void> {
   for (const { query, erase } of listErasureSteps(db, uid)) {
     for await (const documents of scanQuery(query)) await Promise.all(documents.map(erase));
   }
-  await deleteTree(db.doc(`users/${uid}`));
+  await db.recursiveDelete(db.doc(`users/${uid}`));
   // Unlike `deleteUser`, this succeeds when the account is already gone.
   const { errors } = await auth.deleteUsers([uid]);
   if (errors[0]) throw errors[0].error;

@@ -1,12 +1,8 @@
 import { getDeletionFields } from '@ambo/core/chat/message';
 import { applyReaction, reactionsSchema } from '@ambo/core/chat/reactions';
-import {
-  type DocumentReference,
-  FieldValue,
-  type Firestore,
-  type Query,
-  type QueryDocumentSnapshot,
-} from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+const ERASED_EVENT_TITLE = 'Group event';
 
 interface ErasureStep {
   query: Query;
@@ -20,13 +16,6 @@ function deleteDocument({ ref }: QueryDocumentSnapshot): Promise<unknown> {
 
 function updateWith(fields: object): ErasureStep['erase'] {
   return ({ ref }) => ref.update(fields);
-}
-
-/** Deletes the subcollections before the document that leads to them. */
-export async function deleteTree(reference: DocumentReference): Promise<void> {
-  for (const collection of await reference.listCollections())
-    await reference.firestore.recursiveDelete(collection);
-  await reference.delete();
 }
 
 function eraseReaction({ id: uid, ref }: QueryDocumentSnapshot): Promise<void> {
@@ -70,7 +59,17 @@ export function listErasureSteps(db: Firestore, uid: string): ErasureStep[] {
     },
     { query: queryNested('reactions', 'userId'), erase: eraseReaction },
     { query: queryNested('announcements', 'authorId'), erase: deleteDocument },
-    { query: queryNested('events', 'authorId'), erase: ({ ref }) => deleteTree(ref) },
+    // An event keeps its time, reminder and RSVPs, and any text that another leader wrote.
+    { query: queryNested('events', 'authorId'), erase: updateWith({ authorId: null }) },
+    {
+      query: queryNested('events', 'titleAuthorId'),
+      erase: updateWith({ titleAuthorId: null, title: ERASED_EVENT_TITLE }),
+    },
+    { query: queryNested('events', 'placeAuthorId'), erase: updateWith({ placeAuthorId: null, place: '' }) },
+    {
+      query: queryNested('events', 'descriptionAuthorId'),
+      erase: updateWith({ descriptionAuthorId: null, description: '' }),
+    },
     { query: queryNested('rsvps', 'userId'), erase: deleteDocument },
     { query: queryNested('assignments', 'authorId'), erase: updateWith({ authorId: null, note: '' }) },
     { query: queryNested('completions', 'userId'), erase: deleteDocument },

@@ -29,6 +29,10 @@ export const saveEvent = defineCallable(saveEventCallable, async (context, { gro
       endsAt: new Date(form.endsAt),
       authorId: uid,
       updatedAt: now,
+      // An account's erasure clears the text that it wrote, and keeps the event.
+      ...(form.title !== stored?.title && { titleAuthorId: uid }),
+      ...(form.place !== stored?.place && { placeAuthorId: uid }),
+      ...(form.description !== stored?.description && { descriptionAuthorId: uid }),
     };
     const scheduledFields = { ...fields, reminderDueAt: getReminderTime(form) };
     if (!stored) transaction.create(reference, { ...scheduledFields, ...NEW_EVENT_FIELDS, groupId });

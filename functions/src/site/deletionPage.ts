@@ -24,17 +24,18 @@ export function renderDeletionPage(site: SiteDetails): Page {
       <li>
         <strong>Within a few days, and 30 at most:</strong> we erase your sign-in and e-mail address, display
         name, progress, friends, Angel conversation, purchase records, the text of your messages, your
-        reactions and RSVPs, the announcements, events, study notes and group pictures you added, and reports
-        about you.
+        reactions and RSVPs, the announcements, study notes and group pictures you added, what you wrote in
+        events, and reports about you.
       </li>
     </ul>
     <p>You can’t sign in until the erasure is complete. After that you can start again with a new account.</p>
     <h2>What stays</h2>
     <p>
       A group that you created stays with its members, with its name, description and assigned lessons, and
-      nothing that links it to you. So do an event that another leader has since edited and your edits to
-      someone else’s announcement. What other people wrote stays theirs, even if it mentions you. A report
-      that you made about someone else stays without your identity or note.
+      nothing that links it to you. Its events keep their times and other members’ RSVPs, without your words.
+      An event’s title, place or description that another leader has since reworded stays, and so do your
+      edits to someone else’s announcement. What other people wrote stays theirs, even if it mentions you. A
+      report that you made about someone else stays without your identity or note.
     </p>
     <h2>Subscriptions</h2>
     <p>

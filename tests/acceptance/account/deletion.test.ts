@@ -6,6 +6,7 @@ import { logger } from 'firebase-functions/logger';
 import { jwtVerify } from 'jose';
 import { PROJECT_ID, runJob } from '../../../dev/backendAddress';
 import { eraseDeletedAccounts, requestDeletion } from '../../../functions/src/deletion';
+import { saveEvent } from '../../../functions/src/events';
 import { getFriendList } from '../../../functions/src/friends';
 import { createAccount, createAuthAccount } from '../../support/accounts';
 import { addCleanup } from '../../support/cleanups';
@@ -83,7 +84,10 @@ test('after the job, nothing is left of a user who used every feature', async ()
   expect(await readCollection(`groups/${groupId}/memberships`)).toMatchObject([
     { userId: other.uid, role: 'leader', status: 'active' },
   ]);
-  expect(await readCollection(`groups/${groupId}/events`)).toMatchObject([{ title: 'Fish fry' }]);
+  expect(await readCollection(`groups/${groupId}/events`)).toMatchObject([
+    { title: 'Fish fry' },
+    { title: 'Group event' },
+  ]);
   expect(await readDocument(`users/${other.uid}`)).toMatchObject({ blockedUserIds: ['someone-else'] });
 }, 300_000);
 
@@ -144,6 +148,40 @@ test('the job resumes an erasure that failed after the user document was gone', 
 
   await eraseDeletedAccounts.run(createServerContext({ now: DUE_AT }));
   expect(await findTraces([uid, loginId])).toEqual([]);
+});
+
+test('an event outlives a leader, and loses only the text that they wrote', async () => {
+  const [{ uid }, other] = await Promise.all([createAccount(), createAccount()]);
+  const groupId = await writeGroup(uid);
+  await writeMembership(groupId, other.uid, { role: 'leader' });
+  const startsAt = Date.UTC(2099, 0);
+  const form = {
+    title: 'Fish fry',
+    place: 'Hall',
+    description: '',
+    startsAt,
+    endsAt: startsAt + 1,
+    reminderOffsetMin: 60,
+  };
+  const saveAs = (leaderId, description) =>
+    saveEvent.handle(createServerContext({ uid: leaderId }), {
+      groupId,
+      eventId: 'shared',
+      form: { ...form, description },
+    });
+  await saveAs(other.uid, '');
+  await saveAs(uid, 'Ask for me at the door');
+
+  await requestDeletionInPast(uid);
+  await eraseDeletedAccounts.run(createServerContext({ now: DUE_AT }));
+
+  expect(await readDocument(`groups/${groupId}/events/shared`)).toMatchObject({
+    authorId: null,
+    title: 'Fish fry',
+    place: 'Hall',
+    description: '',
+    reminderOffsetMin: 60,
+  });
 });
 
 test('a report about someone else outlives its reporter, without their note', async () => {

@@ -56,6 +56,12 @@ service cloud.firestore {
         allow get: if isUser(uid);
         allow create, update: if isUser(uid) && isValidReadState(request.resource.data);
       }
+
+      match /sendFences/{clientId} {
+        allow create, update: if isUser(uid)
+          && request.resource.data.keys().hasOnly(['token'])
+          && isId(request.resource.data.token);
+      }
     }
 
     match /{path=**}/memberships/{membershipId} {
@@ -92,9 +98,15 @@ service cloud.firestore {
       }
 
       match /messages/{messageId} {
+        // A resend first writes a fence, which voids every earlier attempt that is still in flight.
+        function isLatestAttempt(message) {
+          let fence = /databases/$(database)/documents/users/$(request.auth.uid)/sendFences/$(message.clientId);
+          return message.get('fenceToken', null) == (exists(fence) ? get(fence).data.token : null);
+        }
+
         function isValidNewMessage(message) {
           return message.keys().hasOnly(
-              ['groupId', 'senderId', 'clientId', 'text', 'replyToId', 'reactions', 'status', 'createdAt'])
+              ['groupId', 'senderId', 'clientId', 'text', 'replyToId', 'reactions', 'status', 'createdAt', 'fenceToken'])
             && message.groupId == groupId
             && message.senderId == request.auth.uid
             && isId(message.clientId)
@@ -103,7 +115,8 @@ service cloud.firestore {
             && (message.replyToId == null || isId(message.replyToId))
             && message.reactions == {}
             && message.status == 'sent'
-            && message.createdAt == request.time;
+            && message.createdAt == request.time
+            && isLatestAttempt(message);
         }
 
         function isDeletionBySender(message) {

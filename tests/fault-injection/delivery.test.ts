@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { addDoc, collection, serverTimestamp } from 'firebase/firestore';
 import { messageOperation } from '@/services/chat/messageOperation';
 import { reactionOperation } from '@/services/chat/reactionOperation';
-import { listMessageTexts, readMessageTexts, writeMessage } from '../support/chat';
-import { readDocument } from '../support/database';
+import { createMessageFields, listMessageTexts, readMessageTexts, writeMessage } from '../support/chat';
+import { getFirestoreAs, readDocument } from '../support/database';
 import { writeMembership } from '../support/groups';
 import { waitUntil } from '../support/waitUntil';
 import { startChatClient } from './chatClient';
 
 const BATCH_SIZE = 20;
+const OUTAGE_DURATION_MS = 60_000;
+const MAX_RECOVERY_MS = 10_000;
 
 function waitUntilQueueIsEmpty(client) {
   return waitUntil(async () => expect(await client.countQueuedMessages()).toBe(0));
@@ -75,6 +79,28 @@ test('delivers 200 messages once each and in order across drops, lost acknowledg
   await waitUntil(async () => expect(await client.readTexts()).toEqual(listMessageTexts(200, 171)));
 }, 240_000);
 
+// Three phones share one outage. It follows the 200 messages, whose triggers run during the wait.
+test('sends the queue within 10 s of the end of a 60 s outage, with no tap and no NetInfo event', async () => {
+  const clients = await Promise.all([startChatClient(), startChatClient(), startChatClient()]);
+  const [stalledClient, refusedClient, restartedClient] = clients;
+  stalledClient.phone.setProxyMode('stall');
+  refusedClient.phone.setProxyMode('refuse');
+  restartedClient.phone.setProxyMode('refuse');
+  for (const client of clients) for (const text of listMessageTexts(1, 3)) await client.send(text);
+  await restartedClient.restart();
+
+  // The outage's length is the test's input: it lets the SDK's backoff grow.
+  await sleep(OUTAGE_DURATION_MS);
+  for (const client of clients) expect(await client.readDeliveries()).toEqual(['queued', 'queued', 'queued']);
+  for (const { phone } of clients) phone.setProxyMode('pass');
+
+  await waitUntil(async () => {
+    const queuedCounts = await Promise.all(clients.map((client) => client.countQueuedMessages()));
+    expect(queuedCounts).toEqual([0, 0, 0]);
+  }, MAX_RECOVERY_MS);
+  for (const { groupId } of clients) expect(await readMessageTexts(groupId)).toEqual(listMessageTexts(1, 3));
+}, 180_000);
+
 test('takes already-exists after a lost acknowledgement as sent, and reports no error', async () => {
   const client = await startChatClient();
   await client.send('Opens the write stream');
@@ -86,6 +112,29 @@ test('takes already-exists after a lost acknowledgement as sent, and reports no 
   await waitUntilQueueIsEmpty(client);
   expect(await readMessageTexts(client.groupId)).toEqual(['Opens the write stream', 'Stored once']);
   expect(client.phone.reportedErrors).toEqual([]);
+});
+
+test('refuses the write of a killed process that arrives after the resend', async () => {
+  const client = await startChatClient();
+  const { groupId, uid, phone } = client;
+  phone.setOnline(false);
+  await client.send('Stored once');
+  const clientId = await waitUntil(async () => {
+    const [write] = await client.session.syncQueue.list(messageOperation);
+    expect(write.isAttempted).toBe(true);
+    return write.clientId;
+  });
+  await client.restart();
+  phone.setOnline(true);
+  await waitUntilQueueIsEmpty(client);
+
+  const delayedWrite = addDoc(
+    collection(getFirestoreAs(uid), `groups/${groupId}/messages`),
+    createMessageFields(groupId, uid, { clientId, text: 'Stored once', createdAt: serverTimestamp() }),
+  );
+
+  await expect(delayedWrite).rejects.toMatchObject({ code: 'permission-denied' });
+  expect(await readMessageTexts(groupId)).toEqual(['Stored once']);
 });
 
 test('marks a refused message as failed, and sends it once on retry', async () => {

@@ -90,6 +90,7 @@ describe('a message', () => {
     ['a clientId that is no string', { clientId: 7 }],
     ['a replyToId that is a path', { replyToId: 'a/reactions/b' }],
     ['reactions', { reactions: { '🙏': ['teresa'] } }],
+    ['a fenceToken and no fence', { fenceToken: 'latest' }],
     ['the status deleted', { status: 'deleted' }],
     ['an unknown field', { senderName: 'Father Tom' }],
   ])('is refused with %s', (_name, fields) =>
@@ -122,6 +123,31 @@ describe('a message', () => {
 
   test('keeps its document', () =>
     expect(deleteDoc(doc(getFirestoreAs('monica'), messagePath))).rejects.toMatchObject(DENIED));
+});
+
+describe('a send fence', () => {
+  function writeFenceAs(uid, clientId, fields = { token: 'latest' }) {
+    return setDoc(doc(getFirestoreAs(uid), `users/monica/sendFences/${clientId}`), fields);
+  }
+
+  test('admits only the message that has its latest token', async () => {
+    const clientId = randomUUID();
+    await writeFenceAs('monica', clientId, { token: 'earlier' });
+    await writeFenceAs('monica', clientId);
+
+    await expect(addMessageAs('monica', { clientId })).rejects.toMatchObject(DENIED);
+    await expect(addMessageAs('monica', { clientId, fenceToken: 'earlier' })).rejects.toMatchObject(DENIED);
+    const { path } = await addMessageAs('monica', { clientId, fenceToken: 'latest' });
+    expect(await readDocument(path)).toMatchObject({ clientId });
+  });
+
+  test.each([
+    ['another user', 'teresa', { token: 'latest' }],
+    ['a token that is no string', 'monica', { token: 7 }],
+    ['an unknown field', 'monica', { token: 'latest', text: 'Amen' }],
+  ])('is refused with %s', (_name, uid, fields) =>
+    expect(writeFenceAs(uid, randomUUID(), fields)).rejects.toMatchObject(DENIED),
+  );
 });
 
 describe('a reaction', () => {

@@ -1,6 +1,6 @@
 import { type Preferences, preferencesSchema } from '@ambo/core/account/preferences';
 import { doc, updateDoc } from 'firebase/firestore';
-import { rethrowFirestoreError } from '../firebase/firestoreError';
+import { awaitWrite } from '../sync/awaitWrite';
 import type { SyncOperation } from '../sync/syncOperation';
 import { updateCachedUser } from './userCache';
 
@@ -9,7 +9,7 @@ export const preferencesOperation: SyncOperation<Partial<Preferences>> = {
   schema: preferencesSchema.partial(),
   getPartitionKey: () => 'preferences',
   send: async (session, { payload }) => {
-    await updateDoc(doc(session.firestore, 'users', session.uid), payload).catch(rethrowFirestoreError);
+    await awaitWrite(session, updateDoc(doc(session.firestore, 'users', session.uid), payload));
     await updateCachedUser(session, payload);
   },
 };

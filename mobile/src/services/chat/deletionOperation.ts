@@ -1,8 +1,8 @@
 import { getDeletionFields } from '@ambo/core/chat/message';
 import { doc, updateDoc } from 'firebase/firestore';
 import { z } from 'zod/v3';
+import { awaitWrite } from '../sync/awaitWrite';
 import type { SyncOperation } from '../sync/syncOperation';
-import { awaitChatWrite } from './awaitChatWrite';
 import { getMessageCollection } from './messageQueries';
 
 const messageDeletionSchema = z.object({ groupId: z.string(), messageId: z.string() });
@@ -15,6 +15,6 @@ export const deletionOperation: SyncOperation<MessageDeletion> = {
   getPartitionKey: ({ groupId }) => `messages/${groupId}`,
   send: (session, { payload: { groupId, messageId } }) => {
     const reference = doc(getMessageCollection(session.firestore, groupId), messageId);
-    return awaitChatWrite(session, updateDoc(reference, getDeletionFields('sender')));
+    return awaitWrite(session, updateDoc(reference, getDeletionFields('sender')));
   },
 };

@@ -1,12 +1,13 @@
 import { type Message, messageSchema } from '@ambo/core/chat/message';
+import { randomUUID } from 'expo-crypto';
 import { FirebaseError } from 'firebase/app';
-import { addDoc, limit, query, serverTimestamp, waitForPendingWrites, where } from 'firebase/firestore';
+import { addDoc, doc, limit, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import { z } from 'zod/v3';
 import { listenToQuery } from '../firebase/listeners';
 import type { Session } from '../session/session';
+import { awaitWrite } from '../sync/awaitWrite';
 import type { QueuedWrite, SyncOperation } from '../sync/syncOperation';
 import { waitForResult } from '../sync/waitForResult';
-import { awaitChatWrite } from './awaitChatWrite';
 import { getRecentPageCache, SINGLETON_ID } from './chatCache';
 import { getMessageCollection } from './messageQueries';
 
@@ -33,12 +34,20 @@ export function createLocalMessage(senderId: string, write: MessageWrite): Messa
   return { ...getNewMessageFields(senderId, write), ...localFields };
 }
 
+/**
+ * Makes the rules refuse `clientId` without the returned token, so that a write still in flight from
+ * a killed process cannot land after the look-up. The SDK's own pending writes settle before it.
+ */
+async function writeSendFence({ firestore, uid }: Session, clientId: string): Promise<string> {
+  const token = randomUUID();
+  await setDoc(doc(firestore, 'users', uid, 'sendFences', clientId), { token });
+  return token;
+}
+
 async function isStoredOnServer(
   { firestore, uid }: Session,
   { clientId, payload }: MessageWrite,
 ): Promise<boolean> {
-  // The SDK resends a write from before the user signed in again, so that one must settle first.
-  await waitForPendingWrites(firestore);
   const lookup = query(
     getMessageCollection(firestore, payload.groupId),
     where('senderId', '==', uid),
@@ -60,10 +69,12 @@ function cacheAcknowledgedMessage({ cache }: Session, message: Message): Promise
 }
 
 async function addMessageOnce(session: Session, write: MessageWrite): Promise<void> {
-  if (write.isAttempted && (await isStoredOnServer(session, write))) return;
+  const fenceToken = write.isAttempted ? await writeSendFence(session, write.clientId) : null;
+  if (fenceToken && (await isStoredOnServer(session, write))) return;
   try {
     const { id } = await addDoc(getMessageCollection(session.firestore, write.payload.groupId), {
       ...getNewMessageFields(session.uid, write),
+      ...(fenceToken && { fenceToken }),
       createdAt: serverTimestamp(),
     });
     await cacheAcknowledgedMessage(session, { ...createLocalMessage(session.uid, write), id });
@@ -77,5 +88,5 @@ export const messageOperation: SyncOperation<OutgoingMessage> = {
   kind: 'message',
   schema: outgoingMessageSchema,
   getPartitionKey: ({ groupId }) => `messages/${groupId}`,
-  send: (session, write) => awaitChatWrite(session, addMessageOnce(session, write)),
+  send: (session, write) => awaitWrite(session, addMessageOnce(session, write)),
 };

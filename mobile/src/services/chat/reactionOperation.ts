@@ -2,8 +2,8 @@ import { emojiSchema, findReaction } from '@ambo/core/chat/reactions';
 import { doc, setDoc, updateDoc } from 'firebase/firestore';
 import { z } from 'zod/v3';
 import type { Session } from '../session/session';
+import { awaitWrite } from '../sync/awaitWrite';
 import type { SyncOperation } from '../sync/syncOperation';
-import { awaitChatWrite } from './awaitChatWrite';
 import { listenToMessage } from './listenToMessage';
 import { getMessageCollection } from './messageQueries';
 
@@ -46,7 +46,7 @@ export const reactionOperation: SyncOperation<ReactionChange> = {
   schema: reactionChangeSchema,
   getPartitionKey: ({ messageId }) => `reactions/${messageId}`,
   send: async (session, { payload }) => {
-    await awaitChatWrite(session, writeReaction(session, payload));
+    await awaitWrite(session, writeReaction(session, payload));
     await waitForCopy(session, payload);
   },
 };

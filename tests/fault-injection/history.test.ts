@@ -1,8 +1,11 @@
 import { Timestamp } from 'firebase/firestore';
 import { readChatSummary } from '@/services/chat/chatSummary';
 import { markAsRead } from '@/services/chat/readState';
+import { syncGroup } from '@/services/groups/syncGroups';
 import { listMessageTexts, writeNumberedMessages } from '../support/chat';
+import { addCleanup } from '../support/cleanups';
 import { writeDocument } from '../support/database';
+import { writeMembership } from '../support/groups';
 import { waitUntil } from '../support/waitUntil';
 import { startChatClient } from './chatClient';
 
@@ -84,4 +87,15 @@ test('counts unread messages beyond the cached page, without own ones, until the
   await markAsRead(session, groupId, getCreatedAt(34).getTime());
 
   expect((await readChatSummary(session, groupId, [])).unreadCount).toBe(1);
+});
+
+test('erases the chat when the group listener is refused and no membership snapshot arrives', async () => {
+  const client = await startChatClient();
+  await writeNumberedMessages(client.groupId, 'dominic', { last: 1 });
+  await waitForTexts(client, ['Message 1']);
+  await writeMembership(client.groupId, client.uid, { status: 'removed' });
+
+  addCleanup(syncGroup(client.session, client.groupId));
+
+  await waitForTexts(client, []);
 });

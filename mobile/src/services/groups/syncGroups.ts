@@ -2,14 +2,17 @@ import { getErrorCode } from '@ambo/core/common/errors';
 import { groupSchema } from '@ambo/core/groups/group';
 import { MAX_GROUP_COUNT, type Membership, membershipSchema } from '@ambo/core/groups/membership';
 import { collection, collectionGroup, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { reportListenerError } from '../chat/reportListenerError';
 import { listenToDocument, listenToQuery } from '../firebase/listeners';
 import type { Session } from '../session/session';
+import { waitForResult } from '../sync/waitForResult';
 import {
   eraseCachedGroup,
   getGroupDetails,
   getJoinRequests,
   ownMemberships,
   readOwnMemberships,
+  removeOwnMembership,
 } from './groupCache';
 
 /** The oldest requests. Later ones appear as these are decided. */
@@ -48,10 +51,20 @@ export function syncOwnMemberships(session: Session): () => void {
   });
 }
 
-/** A listener is refused when the user loses their membership or role, which is no fault. */
-function createErrorHandler({ reportError }: Session): (error: unknown) => void {
+/** A refusal alone erases nothing, because an expired sign-in or a lost role causes one too. */
+async function removeMembershipIfEnded(session: Session, groupId: string): Promise<void> {
+  const reference = doc(session.firestore, 'groups', groupId, 'memberships', session.uid);
+  const membership = await waitForResult<Membership | null>((callbacks) =>
+    listenToDocument(reference, { schema: membershipSchema, ...callbacks }),
+  );
+  if (!membership || membership.status === 'removed') await removeOwnMembership(session, groupId);
+}
+
+/** A refused listener checks the membership, without waiting for `syncOwnMemberships` to report it. */
+function createErrorHandler(session: Session, groupId: string): (error: unknown) => void {
   return (error) => {
-    if (getErrorCode(error) !== 'permission-denied') reportError(error);
+    if (getErrorCode(error) !== 'permission-denied') return session.reportError(error);
+    removeMembershipIfEnded(session, groupId).catch((cause: unknown) => reportListenerError(session, cause));
   };
 }
 
@@ -61,7 +74,7 @@ export function syncGroup(session: Session, groupId: string): () => void {
     onChange: async (group) => {
       if (group) await session.cache.put(getGroupDetails(groupId), group);
     },
-    onError: createErrorHandler(session),
+    onError: createErrorHandler(session, groupId),
   });
 }
 
@@ -75,6 +88,6 @@ export function syncJoinRequests(session: Session, groupId: string): () => void 
   return listenToQuery(pendingQuery, {
     schema: membershipSchema,
     onChange: (requests) => session.cache.replace(getJoinRequests(groupId), requests),
-    onError: createErrorHandler(session),
+    onError: createErrorHandler(session, groupId),
   });
 }

@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useTextStyle } from '@/hooks/app/useTextStyle';
-import { useColors } from '@/hooks/app/useTheme';
+import { useColors, useColorSchemeName } from '@/hooks/app/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -34,6 +34,7 @@ export function Composer({
 }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const colorScheme = useColorSchemeName();
   const textStyle = useTextStyle('body', 'text');
   const { length } = value.trim();
   const isTooLong = length > characterLimit;
@@ -56,6 +57,7 @@ export function Composer({
           aria-label={placeholder}
           placeholder={placeholder}
           placeholderTextColor={colors.textMuted}
+          keyboardAppearance={colorScheme}
           editable={!isDisabled}
           value={value}
           onChangeText={onChangeText}

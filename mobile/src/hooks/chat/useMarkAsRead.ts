@@ -1,22 +1,12 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { markAsRead, uploadReadState } from '@/services/chat/readState';
 import { useSession } from '../app/useSession';
-
-function subscribeToAppState(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
+import { useIsScreenActive } from '../grow/useIsScreenActive';
 
 /** Marks messages as read while the chat is visible, and tells the server once, when it is left. */
 export function useMarkAsRead(groupId: string, newestMessageAt: number | undefined): void {
   const session = useSession();
-  const isInForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== 'background',
-  );
-  const isVisible = useIsFocused() && isInForeground;
+  const isVisible = useIsScreenActive();
 
   useEffect(() => {
     if (isVisible && newestMessageAt)

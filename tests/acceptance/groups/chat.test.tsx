@@ -3,9 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { openBrowserAsync } from 'expo-web-browser';
+import { FlatList } from 'react-native';
 import { createAccount } from '../../support/accounts';
 import { launchApp, launchSignedIn, openRoute, press, typeText } from '../../support/app';
-import { readMessageTexts, writeMessage } from '../../support/chat';
+import { addCleanup } from '../../support/cleanups';
+import { readMessageTexts, writeMessage, writeNumberedMessages } from '../../support/chat';
 import { readCollection, readDocument, writeDocument } from '../../support/database';
 import { writeGroup, writeMembership } from '../../support/groups';
 import { waitUntil } from '../../support/waitUntil';
@@ -35,6 +37,19 @@ async function sendText(text) {
 
 function waitUntilGone(text) {
   return waitUntil(() => expect(screen.queryByText(text)).toBeNull());
+}
+
+/** Jest lays nothing out, so this records the text and position of each row that is scrolled to. */
+function recordScrolls() {
+  const scrolls = [];
+  const spy = jest.spyOn(FlatList.prototype, 'scrollToIndex').mockImplementation(function ({
+    index,
+    viewPosition,
+  }) {
+    scrolls.push([this.props.data[index].message.text, viewPosition]);
+  });
+  addCleanup(() => spy.mockRestore());
+  return scrolls;
 }
 
 test('acceptance 8: a message sent offline shows as queued, then as sent within 10 s of reconnecting', async () => {
@@ -75,6 +90,31 @@ test('counts a message as unread until its chat has been open', async () => {
 
   expect(await screen.findByLabelText('Groups')).toBeOnTheScreen();
   await waitUntil(async () => expect(await readDocument(`users/${uid}/readStates/${groupId}`)).toBeDefined());
+});
+
+test('opens with the first unread message at the top', async () => {
+  const { groupId } = await launchAsMember();
+  await writeMessage(groupId, 'dominic', { text: 'We start at five' });
+  await screen.findByLabelText('Groups, 2 unread');
+  const scrolls = recordScrolls();
+
+  await openChat(groupId);
+
+  await waitUntil(() => expect(scrolls).toEqual([['Who is free on Friday?', 1]]));
+});
+
+test('loads an older page to go to a quoted message', async () => {
+  const { groupId, questionId } = await launchAsMember();
+  const scrolls = recordScrolls();
+  const startAt = Date.now();
+  await writeNumberedMessages(groupId, 'dominic', { last: 30, getCreatedAt: () => new Date(startAt) });
+  await writeMessage(groupId, 'dominic', { text: 'Anyone?', replyToId: questionId });
+  await screen.findByLabelText('Groups, 32 unread');
+  openRoute(`/group/${groupId}`);
+
+  await press(/Who is free/, 'link');
+
+  await waitUntil(() => expect(scrolls).toEqual([['Who is free on Friday?', 0.5]]));
 });
 
 test('stores a reply without the quoted text, and deletes it for everyone', async () => {

@@ -20,7 +20,7 @@ export function HistoryFooter({ status, onLoad }: HistoryFooterProps): ReactNode
   if (status === 'complete') return null;
   if (!isOnline) {
     return (
-      <Text variant="caption" color="textMuted" className="py-3 text-center">
+      <Text variant="caption" color="textMuted" className="px-4 py-3 text-center">
         {t('chat.olderOffline')}
       </Text>
     );

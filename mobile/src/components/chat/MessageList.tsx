@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItem, View } from 'react-native';
 import type { MessageActions } from '@/hooks/chat/useMessageActions';
 import type { MessageRows } from '@/hooks/chat/useMessageRows';
+import { useMessageScroll } from '@/hooks/chat/useMessageScroll';
 import type { MessageRowData } from '@/services/chat/messageRows';
 import { IconButton } from '../ui/IconButton';
 import { HistoryFooter } from './HistoryFooter';
@@ -23,20 +24,30 @@ export function MessageList(props: MessageListProps): ReactNode {
   const { rows, historyStatus, loadOlderPage, listRef, actions, onSelect } = props;
   const { t } = useTranslation();
   const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const { highlightedMessageId, scrollToMessage, listProps } = useMessageScroll(listRef, props);
   const renderRow = useCallback<ListRenderItem<MessageRowData>>(
-    ({ item }) => <MessageRow row={item} actions={actions} onSelect={onSelect} />,
-    [actions, onSelect],
+    ({ item }) => (
+      <MessageRow
+        row={item}
+        isHighlighted={item.message.id === highlightedMessageId}
+        actions={actions}
+        onSelect={onSelect}
+        onPressQuote={scrollToMessage}
+      />
+    ),
+    [actions, highlightedMessageId, onSelect, scrollToMessage],
   );
 
   return (
     <View className="flex-1">
       <FlatList
+        {...listProps}
         inverted
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         initialNumToRender={15}
-        contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 10 }}
+        contentContainerStyle={{ paddingVertical: 10 }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={VISIBLE_POSITION}

@@ -12,21 +12,31 @@ import { DateSeparator, UnreadDivider } from './Separators';
 
 interface MessageRowProps {
   row: MessageRowData;
+  isHighlighted: boolean;
   actions: MessageActions;
   onSelect: (row: MessageRowData) => void;
+  onPressQuote: (messageId: string) => void;
 }
 
-function MessageRowContent({ row, actions, onSelect }: MessageRowProps): ReactNode {
+function MessageRowContent({
+  row,
+  isHighlighted,
+  actions,
+  onSelect,
+  onPressQuote,
+}: MessageRowProps): ReactNode {
   const { t } = useTranslation();
   const { message, delivery, isOwn, isFirstOfRun } = row;
   return (
     <View>
       {row.isFirstOfDay && <DateSeparator date={message.createdAt} />}
       {row.isFirstUnread && <UnreadDivider />}
-      <View className={`flex-row gap-2 ${isFirstOfRun ? 'pt-2.5' : 'pt-1'} ${isOwn ? 'pl-10' : 'pr-6'}`}>
+      <View
+        className={`flex-row gap-2 py-0.5 ${isFirstOfRun ? 'mt-1.5' : ''} ${isOwn ? 'pl-14 pr-4' : 'pl-4 pr-10'} ${isHighlighted ? 'bg-accent-muted' : ''}`}
+      >
         {!isOwn && <View className="w-8">{isFirstOfRun && <SenderAvatar message={message} />}</View>}
         <View className={`flex-1 ${isOwn ? 'items-end' : 'items-start'}`}>
-          <MessageBubble row={row} onPress={() => onSelect(row)} />
+          <MessageBubble row={row} onPress={() => onSelect(row)} onPressQuote={onPressQuote} />
           {message.status === 'sent' && (
             <ReactionChips
               reactions={message.reactions}

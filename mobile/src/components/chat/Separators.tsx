@@ -23,7 +23,7 @@ export function DateSeparator({ date }: { date: number }): ReactNode {
 export function UnreadDivider(): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="mt-3 flex-row items-center gap-3">
+    <View className="mx-4 mt-3 flex-row items-center gap-3">
       <View className="h-px flex-1 bg-accent" />
       <Text role="heading" variant="smallStrong" color="accentText">
         {t('chat.unreadDivider')}

@@ -14,6 +14,8 @@ export const scenes: Scene[] = [
       await openRoute('/group/st-anne');
       await waitForText('Teresa M.');
       await capture('unread');
+      await press(/We need two more people/, 'link');
+      await capture('quoted');
       await press(/I can bring the soup/);
       await capture('menu');
       await press('Reply');
@@ -26,6 +28,37 @@ export const scenes: Scene[] = [
       await setOnline(true);
       await page.getByText('Welcome, everyone').scrollIntoViewIfNeeded();
       await capture('earlier');
+    },
+  },
+  {
+    name: 'chat-new-group',
+    login: 'learner',
+    run: async (tools) => {
+      const { capture, openRoute, waitForText, page, context } = tools;
+      const { db } = context;
+      const source = db.doc('groups/sunday-choir');
+      const group = db.doc('groups/rosary-circle');
+      const membership = await source.collection('memberships').doc('learner').get();
+      await group.set({ ...(await source.get()).data(), name: 'Rosary Circle' });
+      await group
+        .collection('memberships')
+        .doc('learner')
+        .set({ ...membership.data(), groupId: group.id, groupName: 'Rosary Circle' });
+      try {
+        await openRoute(`/group/${group.id}`);
+        await waitForText('No messages yet');
+        await capture('empty');
+
+        // The rules refuse a new message whose status is not `sent`.
+        await page.route(/Firestore\/Write\/channel/, (route) =>
+          route.continue({ postData: route.request().postData()?.replace('%22sent%22', '%22deleted%22') }),
+        );
+        await sendText(tools, 'Shall we meet on Saturday after Mass?');
+        await waitForText('Not sent');
+        await capture('not-sent');
+      } finally {
+        await db.recursiveDelete(group);
+      }
     },
   },
   {

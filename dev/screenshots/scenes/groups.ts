@@ -87,6 +87,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'groups-camera',
+    login: 'plus',
+    run: async ({ capture, openRoute, waitForText, page }) => {
+      // The browser has no camera, so a blank canvas supplies the picture.
+      await page.context().grantPermissions(['camera']);
+      await page.addInitScript(
+        'navigator.mediaDevices.getUserMedia = async () => document.createElement("canvas").captureStream()',
+      );
+      await openRoute('/scan');
+      await waitForText('Enter invite code');
+      await capture('scan');
+    },
+  },
+  {
     name: 'groups-empty',
     login: 'newcomer',
     run: async ({ capture, press, openRoute, waitForText, page, context }) => {

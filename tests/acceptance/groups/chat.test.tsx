@@ -106,8 +106,7 @@ test('opens with the first unread message at the top', async () => {
 test('loads an older page to go to a quoted message', async () => {
   const { groupId, questionId } = await launchAsMember();
   const scrolls = recordScrolls();
-  const startAt = Date.now();
-  await writeNumberedMessages(groupId, 'dominic', { last: 30, getCreatedAt: () => new Date(startAt) });
+  await writeNumberedMessages(groupId, 'dominic', { last: 30 });
   await writeMessage(groupId, 'dominic', { text: 'Anyone?', replyToId: questionId });
   await screen.findByLabelText('Groups, 32 unread');
   openRoute(`/group/${groupId}`);

@@ -34,11 +34,15 @@ export const createGroup = defineCallable(createGroupCallable, (context, { group
     }
 
     await requireGroupCapacity(transaction, context);
-    const writes = await Promise.all([
-      checkRateLimit(transaction, context, CREATION_LIMIT),
-      prepareInviteCode(transaction, db, groupId),
-      prepareImageChange(transaction, context, { groupId, previousUrl: null, nextUrl: details.imageUrl }),
-    ]);
+    const writes = [
+      await checkRateLimit(transaction, context, CREATION_LIMIT),
+      await prepareInviteCode(transaction, db, groupId),
+      await prepareImageChange(transaction, context, {
+        groupId,
+        previousUrl: null,
+        nextUrl: details.imageUrl,
+      }),
+    ];
 
     const groupFields = { ...details, memberCount: 1, createdBy: uid };
     const membership: Membership = {

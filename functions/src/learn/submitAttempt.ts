@@ -60,10 +60,8 @@ export const submitAttempt = defineCallable(submitAttemptCallable, (context, att
     const progress = parseProgress(progressSnapshot, uid, lessonId);
     const mastery = getMastery(learner, lessonId);
     const isNewlyCompleted = mastery > 0 && getMastery(user, lessonId) === 0;
-    const [missedDays, assignments] = await Promise.all([
-      readMissedDays(transaction, context),
-      isNewlyCompleted ? findOwnAssignments(transaction, context, lessonId) : [],
-    ]);
+    const missedDays = await readMissedDays(transaction, context);
+    const assignments = isNewlyCompleted ? await findOwnAssignments(transaction, context, lessonId) : [];
 
     for (const assignment of assignments) writeCompletion(transaction, assignment, uid);
     writeMissedDays(transaction, context, recordAnswers(missedDays, levelKeys, attempt.answers, day));

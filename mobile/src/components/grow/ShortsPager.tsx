@@ -2,7 +2,7 @@ import type { VideoItem } from '@ambo/core/grow/items';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { useIsScreenActive } from '@/hooks/grow/useIsScreenActive';
+import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
 import type { PagedFeed } from '@/hooks/grow/usePagedFeed';
 import { FeedRefreshControl } from './FeedRefreshControl';
 import { NextPageStatus } from './NextPageStatus';

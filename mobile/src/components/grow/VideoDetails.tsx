@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useIsScreenActive } from '@/hooks/grow/useIsScreenActive';
+import { useIsScreenActive } from '@/hooks/app/useIsScreenActive';
 import { useItemAge } from '@/hooks/grow/useItemAge';
 import { useVideos } from '@/hooks/grow/useVideos';
 import { ScreenBody } from '../ui/Screen';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { markAsRead, uploadReadState } from '@/services/chat/readState';
 import { useSession } from '../app/useSession';
-import { useIsScreenActive } from '../grow/useIsScreenActive';
+import { useIsScreenActive } from '../app/useIsScreenActive';
 
 /** Marks messages as read while the chat is visible, and tells the server once, when it is left. */
 export function useMarkAsRead(groupId: string, newestMessageAt: number | undefined): void {

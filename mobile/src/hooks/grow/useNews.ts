@@ -2,7 +2,7 @@ import type { NewsItem } from '@ambo/core/grow/items';
 import { useQuery } from '@tanstack/react-query';
 import { readNewsPage, readNewsSources } from '@/services/grow/readFeeds';
 import { useSession } from '../app/useSession';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useIsScreenActive } from '../app/useIsScreenActive';
 import { FEED_STALE_TIME_MS, type PagedFeed, usePagedFeed } from './usePagedFeed';
 
 /** A `source` of `null` selects every source. */

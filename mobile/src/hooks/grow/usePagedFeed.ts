@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { FeedPage, PageCursor } from '@/services/grow/readFeeds';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useIsScreenActive } from '../app/useIsScreenActive';
 
 export const FEED_STALE_TIME_MS = 10 * 60_000;
 

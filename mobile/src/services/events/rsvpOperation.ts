@@ -1,8 +1,8 @@
 import { rsvpAnswerSchema, rsvpBaselineSchema } from '@ambo/core/events/rsvp';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { z } from 'zod/v3';
-import { rethrowFirestoreError } from '../firebase/firestoreError';
 import type { CacheCollection } from '../storage/cache';
+import { awaitWrite } from '../sync/awaitWrite';
 import type { SyncOperation } from '../sync/syncOperation';
 
 const ownRsvpSchema = z.object({
@@ -22,11 +22,12 @@ export const rsvpOperation: SyncOperation<OwnRsvp> = {
   kind: 'rsvp',
   schema: ownRsvpSchema,
   getPartitionKey: ({ eventId }) => `rsvp/${eventId}`,
-  send: async ({ firestore, uid, cache }, { payload }) => {
+  send: async (session, { payload }) => {
+    const { firestore, uid, cache } = session;
     const { groupId, eventId, answer } = payload;
     const reference = doc(firestore, 'groups', groupId, 'events', eventId, 'rsvps', uid);
     const rsvp = { groupId, eventId, userId: uid, answer, answeredAt: serverTimestamp() };
-    await setDoc(reference, rsvp).catch(rethrowFirestoreError);
+    await awaitWrite(session, setDoc(reference, rsvp));
     await cache.put(getOwnRsvpCache(groupId), payload);
   },
 };

@@ -20,6 +20,8 @@ function ToastBody({ message = '', isError }: { message?: string; isError: boole
 }
 
 const TOAST_CONFIG: ToastConfig = {
+  // The initial type. The library's component for it is a nameless button that stays mounted off screen.
+  success: () => null,
   notice: ({ text1 }) => <ToastBody message={text1} isError={false} />,
   error: ({ text1 }) => <ToastBody message={text1} isError />,
 };

@@ -1,5 +1,8 @@
 import type { Scene } from '../scene';
 
+/** Matches St. Anne's last message as seeded, and the one that the chat scenes send. */
+const LAST_MESSAGE_PREVIEW = /: I can (bring the soup|come at five)/;
+
 export const scenes: Scene[] = [
   {
     name: 'groups-member',
@@ -7,7 +10,7 @@ export const scenes: Scene[] = [
     run: async ({ capture, press, openRoute, waitForText, setOnline }) => {
       await openRoute('/groups');
       await waitForText('Parish Council');
-      await waitForText('Teresa M.: ');
+      await waitForText(LAST_MESSAGE_PREVIEW);
       await capture('list');
       await press(/^Parish Council/);
       await capture('withdraw');
@@ -35,7 +38,7 @@ export const scenes: Scene[] = [
     run: async ({ capture, press, openRoute, waitForText, page }) => {
       await openRoute('/groups');
       await waitForText('2 requests to join');
-      await waitForText('Teresa M.: ');
+      await waitForText(LAST_MESSAGE_PREVIEW);
       await capture('list');
       await press(/^St. Anne Parish/);
       await capture('group');

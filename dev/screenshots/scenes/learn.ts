@@ -60,6 +60,7 @@ export const scenes: Scene[] = [
       await press('Start the quiz');
       await capture('question');
       await takeQuiz(tools, false);
+      await tools.waitForText('Not there yet');
       await capture('failed');
       await press('Try the quiz again');
       await takeQuiz(tools, true);

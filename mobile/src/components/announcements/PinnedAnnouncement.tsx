@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_BAR_TEXT_SCALE } from '@/constants/typography';
 import { useNewestPinnedAnnouncement } from '@/hooks/announcements/useAnnouncements';
 
 /** The newest pinned announcement with its own margins, or nothing. A tap opens the Announcements tab. */
@@ -20,7 +21,7 @@ export function PinnedAnnouncement({ groupId }: { groupId: string }): ReactNode 
       className="mx-4 mb-1 mt-3 min-h-11 flex-row items-center gap-2.5 rounded-tile border border-border bg-surface px-3 py-2"
     >
       <Icon icon={Pin} color="accentText" size={18} />
-      <Text variant="secondaryStrong" numberOfLines={1} className="flex-1">
+      <Text variant="secondaryStrong" maxScale={MAX_BAR_TEXT_SCALE} numberOfLines={1} className="flex-1">
         {announcement.title}
       </Text>
     </Touchable>

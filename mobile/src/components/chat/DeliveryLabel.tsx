@@ -23,7 +23,7 @@ export function DeliveryLabel({ createdAt, delivery, isOnDark }: DeliveryLabelPr
   const { t } = useTranslation();
   const isSent = delivery === 'sent';
   const color = isOnDark ? 'onDarkMuted' : isSent ? 'textMuted' : 'danger';
-  const time = format(createdAt, 'p');
+  const time = format(createdAt, 'h:mm aaa');
   return (
     <View className="ml-auto flex-row items-center gap-1 pb-0.5">
       <Text

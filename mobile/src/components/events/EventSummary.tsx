@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
+import { useIsLayoutCramped } from '@/hooks/app/useIsLayoutCramped';
 import { DetailLine } from './DetailLine';
 import { formatEventTime } from './formatEventTime';
 
@@ -14,8 +15,15 @@ import { formatEventTime } from './formatEventTime';
 export function EventSummary({ event, dayFormat }: { event: GroupEvent; dayFormat: string }): ReactNode {
   const { t } = useTranslation();
   const { title, startsAt, place, isCancelled } = event;
+  const isCramped = useIsLayoutCramped();
+  const details = (
+    <>
+      <DetailLine icon={Clock} text={formatEventTime(event, dayFormat)} />
+      {place ? <DetailLine icon={MapPin} text={place} /> : null}
+    </>
+  );
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
       <View
         accessible
         aria-label={format(startsAt, 'MMMM d')}
@@ -42,9 +50,9 @@ export function EventSummary({ event, dayFormat }: { event: GroupEvent; dayForma
         >
           {title}
         </Text>
-        <DetailLine icon={Clock} text={formatEventTime(event, dayFormat)} />
-        {place ? <DetailLine icon={MapPin} text={place} /> : null}
+        {!isCramped && details}
       </View>
+      {isCramped && <View className="w-full gap-0.5">{details}</View>}
     </View>
   );
 }

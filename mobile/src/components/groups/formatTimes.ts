@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { TFunction } from 'i18next';
 
@@ -17,7 +18,7 @@ export function formatAge(t: TFunction, instant: number): string {
 export function formatActivityTime(t: TFunction, instant: number): string {
   const date = new Date(instant);
   const dayCount = differenceInCalendarDays(new Date(), date);
-  if (dayCount <= 0) return date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  if (dayCount <= 0) return format(date, 'h:mm aaa');
   if (dayCount === 1) return t('groups.row.yesterday');
   return date.toLocaleDateString(
     undefined,

@@ -4,6 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { useUser } from '@/hooks/account/useUser';
+import { useIsLayoutCramped } from '@/hooks/app/useIsLayoutCramped';
 import { ChapterHeading } from './ChapterHeading';
 import { LessonNode } from './LessonNode';
 
@@ -14,10 +15,10 @@ interface JourneyMapProps extends Pick<ScrollViewProps, 'onScrollBeginDrag' | 'o
   onSelectLesson: (lessonId: string) => void;
 }
 
-/** The row to show at the top, so that `lesson` is in view with the path that led to it. */
-function getTopIndex(lesson: LessonSummary | undefined): number {
+/** The row to show at the top, so that `lesson` is in view with the path that led to it, if both fit. */
+function getTopIndex(lesson: LessonSummary | undefined, isCramped: boolean): number {
   if (!lesson) return 0;
-  return lesson.order === 1 ? lesson.index : lesson.index - 1;
+  return lesson.order === 1 || isCramped ? lesson.index : lesson.index - 1;
 }
 
 export function JourneyMap({
@@ -28,7 +29,8 @@ export function JourneyMap({
 }: JourneyMapProps): ReactNode {
   const user = useUser();
   const currentLesson = findCurrentLesson(user);
-  const topIndex = getTopIndex(focusedLesson ?? currentLesson);
+  const isCramped = useIsLayoutCramped();
+  const topIndex = getTopIndex(focusedLesson ?? currentLesson, isCramped);
   const list = useRef<FlashListRef<LessonSummary>>(null);
   const shownTopIndex = useRef(topIndex);
 

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { MIN_TALL_SCREEN_HEIGHT } from '@/constants/layout';
 import { ChallengeCard } from '../challenge/ChallengeCard';
 import { PracticeButton } from '../challenge/PracticeButton';
 import { PendingAssignments, type PendingAssignmentsProps } from '../study/PendingAssignments';
 import { Collapsible } from '../ui/Collapsible';
 
-/** On a shorter screen the cards share one scrolling row, because two rows would crowd out the map. */
-const MIN_STACKED_SCREEN_HEIGHT = 700;
-
+/** On a short screen the cards share one scrolling row, because two rows would crowd out the map. */
 export function TodayTasks({
   isCollapsed,
   ...assignmentProps
@@ -15,7 +14,7 @@ export function TodayTasks({
   const { height } = useWindowDimensions();
   return (
     <Collapsible isCollapsed={isCollapsed}>
-      {height < MIN_STACKED_SCREEN_HEIGHT ? (
+      {height < MIN_TALL_SCREEN_HEIGHT ? (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}

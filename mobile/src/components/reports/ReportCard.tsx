@@ -29,7 +29,7 @@ export function ReportCard({ groupId, report }: { groupId: string; report: Group
         <View className="flex-1">
           <Text variant="bodyStrong">{t(`reports.list.${report.kind}`, { name })}</Text>
           <Text variant="caption" color="textMuted">
-            {format(report.createdAt, 'MMM d, p')}
+            {format(report.createdAt, 'MMM d, h:mm aaa')}
           </Text>
         </View>
       </View>

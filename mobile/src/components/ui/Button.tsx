@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { ColorToken } from '@/constants/colors';
+import { useIsLayoutCramped } from '@/hooks/app/useIsLayoutCramped';
 import { useColors } from '@/hooks/app/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -47,6 +48,8 @@ export function Button({
   className = '',
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  // Beside a label that wraps, the icon would sit at the button's edge.
+  const isIconShown = !useIsLayoutCramped() && !isLoading;
   const { className: variantClassName, color } = VARIANTS[variant];
   return (
     <Touchable
@@ -57,7 +60,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 ${SIZES[size]} ${variantClassName} ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} size={size === 'large' ? 20 : 18} />}
+      {icon && isIconShown && <Icon icon={icon} color={color} size={size === 'large' ? 20 : 18} />}
       <Text
         variant={size === 'large' ? 'bodyStrong' : 'secondaryStrong'}
         color={color}

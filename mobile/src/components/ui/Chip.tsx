@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLayoutCramped } from '@/hooks/app/useIsLayoutCramped';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,9 +14,10 @@ interface ChipProps {
 }
 
 export function Chip({ label, icon, onPress }: ChipProps): ReactNode {
+  const isCramped = useIsLayoutCramped();
   const pill = (
     <View className="flex-row items-center gap-1.5 rounded-2xl border border-accent-border bg-accent-muted px-2.5 py-1.5">
-      {icon && <Icon icon={icon} color="accentText" size={15} />}
+      {icon && !isCramped && <Icon icon={icon} color="accentText" size={15} />}
       <Text variant="captionStrong" color="accentText" className="shrink">
         {label}
       </Text>

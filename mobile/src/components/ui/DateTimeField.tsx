@@ -58,7 +58,8 @@ export function DateTimeField({
   }
 
   return (
-    <View className="gap-1.5">
+    // The padding matches the gap above a `TextField`'s empty footer.
+    <View className={errorKey ? 'gap-1.5' : 'gap-1.5 pb-1.5'}>
       <Text variant="secondaryStrong">{label}</Text>
       <Touchable
         aria-label={`${label}, ${valueText}`}

@@ -79,7 +79,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       maxDynamicContentSize={height - top - 24}
       containerComponent={ModalContainer}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.background, borderRadius: 24 }}
+      backgroundStyle={{
+        backgroundColor: colors.background,
+        borderRadius: 24,
+        borderWidth: 1,
+        borderColor: colors.border,
+      }}
       handleIndicatorStyle={{ backgroundColor: colors.borderStrong }}
       // An unmounted sheet also reports a dismissal, which must not close the sheet after it.
       onDismiss={() => modal.current && onClose()}

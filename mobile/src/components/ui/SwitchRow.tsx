@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
+import { useIsLayoutCramped } from '@/hooks/app/useIsLayoutCramped';
 import { useColors } from '@/hooks/app/useTheme';
 import { ListRow } from './ListRow';
 
@@ -14,11 +15,13 @@ interface SwitchRowProps {
 }
 
 /** The whole row is the control, so the switch itself is hidden from touch and screen readers. */
-export function SwitchRow({ isOn, isDisabled, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+export function SwitchRow({ icon, isOn, isDisabled, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const colors = useColors();
+  const isCramped = useIsLayoutCramped();
   return (
     <ListRow
       {...rowProps}
+      icon={isCramped ? undefined : icon}
       role="switch"
       aria-checked={isOn}
       disabled={isDisabled}

@@ -16,7 +16,6 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useUpdatePreferences } from '@/hooks/account/useUpdatePreferences';
 import { useUser } from '@/hooks/account/useUser';
-import { useIsLayoutCramped } from '@/hooks/app/useIsLayoutCramped';
 import { usePushPermission } from '@/hooks/push/usePushPermission';
 
 const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
@@ -33,7 +32,6 @@ export default function NotificationSettingsScreen(): ReactNode {
   const { disabledNotificationKinds } = useUser();
   const updatePreferences = useUpdatePreferences();
   const isAllowed = usePushPermission() === 'granted';
-  const isCramped = useIsLayoutCramped();
 
   function setKindEnabled(kind: NotificationKind, isEnabled: boolean): void {
     const otherKinds = disabledNotificationKinds.filter((disabledKind) => disabledKind !== kind);
@@ -49,7 +47,7 @@ export default function NotificationSettingsScreen(): ReactNode {
           {notificationKindSchema.options.map((kind) => (
             <SwitchRow
               key={kind}
-              icon={isCramped ? undefined : KIND_ICONS[kind]}
+              icon={KIND_ICONS[kind]}
               title={t(`push.kinds.${kind}.title`)}
               subtitle={t(`push.kinds.${kind}.description`)}
               isOn={isAllowed && !disabledNotificationKinds.includes(kind)}

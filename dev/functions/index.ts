@@ -7,8 +7,10 @@ import { createFunctions } from '../../functions/src/runtime/createFunctions';
 import { readBackendAddress } from '../backendAddress';
 import { bareCallable } from './bareCallable';
 import { createDevServerServices } from './devServerServices';
+import { retryClosedTransactions } from './retryClosedTransactions';
 
 initializeApp();
+retryClosedTransactions();
 
 const services = createDevServerServices(readBackendAddress());
 const jobRequestSchema = z.object({ jobName: z.string(), now: z.coerce.date() });

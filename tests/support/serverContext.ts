@@ -1,9 +1,11 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { PROJECT_ID } from '../../dev/backendAddress';
 import { createDevServerServices } from '../../dev/functions/devServerServices';
+import { retryClosedTransactions } from '../../dev/functions/retryClosedTransactions';
 import { createContext } from '../../functions/src/runtime/createContext';
 import { backendAddress } from './database';
 
+retryClosedTransactions();
 const adminApp = initializeApp({ projectId: PROJECT_ID });
 afterAll(() => deleteApp(adminApp));
 

@@ -50,7 +50,6 @@ async function reserveQuestion(
     throw new AppError('angel-limit-reached', `No Angel message remains for tier "${tier}"`);
   }
   const maxPerDay = ANGEL_MESSAGES_PER_MONTH[tier] + EXTRA_CALLS_PER_DAY;
-  // One read at a time: when contention aborts one, a parallel read fails with an error that is not retried.
   const countUserCall = await checkRateLimit(transaction, context, { action: 'askAngel', maxPerDay });
   const countProjectCall = await checkProjectLimit(transaction, context);
 

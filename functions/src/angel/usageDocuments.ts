@@ -4,6 +4,7 @@ import { AppError } from '@ambo/core/common/errors';
 import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod/v3';
 import type { UserContext } from '../runtime/definitions';
+import { getLocalDay } from '../runtime/localDay';
 
 const angelUsageSchema = usagePeriodSchema.pick({ angelCount: true }).extend({
   /** Messages being answered. They hold a part of the quota until `expiresAt` (epoch milliseconds). */
@@ -33,7 +34,7 @@ export async function checkProjectLimit(
   { db, now, services }: UserContext,
 ): Promise<() => void> {
   const { maxCallsPerDay } = services.languageModel.getModel();
-  const reference = db.doc(`angelDailyCalls/${now.toISOString().slice(0, 10)}`);
+  const reference = db.doc(`angelDailyCalls/${getLocalDay(now.getTime(), 'UTC')}`);
   const callCount = Number((await transaction.get(reference)).get('callCount') ?? 0);
   if (callCount >= maxCallsPerDay) {
     throw new AppError('angel-unavailable', `The project is limited to ${maxCallsPerDay} model calls a day`);

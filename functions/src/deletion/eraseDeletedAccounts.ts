@@ -1,6 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 import { logger } from 'firebase-functions/logger';
-import { scanQuery } from '../push/scanQuery';
+import { scanQuery } from '../runtime/scanQuery';
 import type { Context, JobDefinition } from '../runtime/definitions';
 import { listErasureSteps } from './erasureSteps';
 

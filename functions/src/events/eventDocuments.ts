@@ -1,7 +1,7 @@
 import { eventSchema, type GroupEvent } from '@ambo/core/events/event';
 import { ATTENDING_ANSWERS } from '@ambo/core/events/rsvp';
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import { scanQuery } from '../push/scanQuery';
+import { scanQuery } from '../runtime/scanQuery';
 
 export function getEventReference(db: Firestore, groupId: string, eventId: string): DocumentReference {
   return db.doc(`groups/${groupId}/events/${eventId}`);

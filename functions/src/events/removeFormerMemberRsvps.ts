@@ -1,5 +1,5 @@
 import type { Membership } from '@ambo/core/groups/membership';
-import { PAGE_SIZE } from '../push/scanQuery';
+import { PAGE_SIZE } from '../runtime/scanQuery';
 import type { Context } from '../runtime/definitions';
 
 /** Deletes a user's answers in one group, unless they have rejoined. Each deletion starts a recount. */

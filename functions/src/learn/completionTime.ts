@@ -13,10 +13,10 @@ export function clampCompletionTime(completedAt: number, deliveredAt: number, no
  * was active the day before it and it is still that date in the zone that they left.
  */
 export function bridgeSkippedDay(user: User, completedAt: number, timeZone: string): User {
-  if (!user.timeZone || !user.lastActiveDate) return { ...user, timeZone };
+  if (!user.timeZone || !user.lastActiveDate) return user;
   const skippedDay = shiftDay(user.lastActiveDate, 1);
   const isSkipped =
     getLocalDay(completedAt, user.timeZone) === skippedDay &&
     getLocalDay(completedAt, timeZone) === shiftDay(skippedDay, 1);
-  return { ...user, ...(isSkipped && recordActiveDay(user, skippedDay)), timeZone };
+  return isSkipped ? { ...user, ...recordActiveDay(user, skippedDay) } : user;
 }

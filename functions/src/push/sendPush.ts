@@ -7,7 +7,7 @@ import type { Context } from '../runtime/definitions';
 import type { ServerServices } from '../services';
 import type { PushMessage } from './pushSender';
 import { parsePushTokens } from './pushTokens';
-import { PAGE_SIZE, scanQuery } from './scanQuery';
+import { PAGE_SIZE, scanQuery } from '../runtime/scanQuery';
 
 /** Keeps a payload under the channels' 4 KB limit, whatever the script. */
 const MAX_BODY_LENGTH = 240;

@@ -1,6 +1,7 @@
 import { AppError } from '@ambo/core/common/errors';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { UserContext } from './definitions';
+import { getLocalDay } from './localDay';
 
 export interface RateLimit {
   action: string;
@@ -18,7 +19,7 @@ export async function checkRateLimit(
 ): Promise<() => void> {
   const reference = db.doc(`users/${uid}/rateLimits/${action}`);
   const stored = await transaction.get(reference);
-  const day = now.toISOString().slice(0, 10);
+  const day = getLocalDay(now.getTime(), 'UTC');
   const count = stored.get('day') === day ? Number(stored.get('count')) : 0;
   if (count >= maxPerDay) throw new AppError('rate-limited', `${action} is limited to ${maxPerDay} a day`);
   return () => transaction.set(reference, { userId: uid, day, count: count + 1 });

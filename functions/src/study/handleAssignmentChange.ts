@@ -1,8 +1,9 @@
 import { getLessonSummary } from '@ambo/core/learn/catalog';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { scanQuery } from '../push/scanQuery';
+import { readGroupName } from '../push/readGroupName';
 import { getPushOptions, isPushExpired, sendPushToGroup } from '../push/sendPush';
 import type { Context, TriggerDefinition } from '../runtime/definitions';
+import { scanQuery } from '../runtime/scanQuery';
 import { parseAssignment, queryActiveMembers, queryLessonAssignment } from './assignmentDocuments';
 import { hasCompleted, reconcileCompletions } from './completions';
 
@@ -27,13 +28,13 @@ async function pushNews(
 ): Promise<void> {
   if (isPushExpired(context, snapshot.updateTime?.toMillis() ?? 0)) return;
   const { id, groupId, lessonId, note, authorId } = parseAssignment(snapshot);
-  const group = await context.db.doc(`groups/${groupId}`).get();
-  if (!group.exists || !(await snapshot.ref.get()).exists) return;
+  const groupName = await readGroupName(context, groupId);
+  if (!groupName || !(await snapshot.ref.get()).exists) return;
 
   const { title } = getLessonSummary(lessonId);
   const request = {
     kind: 'assignments',
-    title: String(group.get('name')),
+    title: groupName,
     route: `/group/${groupId}/assignment/${id}`,
     collapseId: `assignment/${groupId}/${id}`,
   } as const;

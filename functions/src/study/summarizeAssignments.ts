@@ -5,7 +5,7 @@ import { type DocumentReference, type DocumentSnapshot, FieldValue } from 'fireb
 import { logger } from 'firebase-functions/logger';
 import { getProgressReference, parseProgress } from '../learn/lessonDocuments';
 import { loadLesson } from '../learn/loadLesson';
-import { scanQuery } from '../push/scanQuery';
+import { scanQuery } from '../runtime/scanQuery';
 import type { Context, JobDefinition } from '../runtime/definitions';
 import { parseAssignment, queryActiveMembers } from './assignmentDocuments';
 

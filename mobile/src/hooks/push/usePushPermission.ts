@@ -1,6 +1,4 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useServices } from '@/hooks/app/useRuntime';
 import type { PushPermission } from '@/services/push/push';
 
@@ -9,17 +7,11 @@ const QUERY_KEY = ['pushPermission'];
 /** `undefined` until first read. It is read again on each return from the system's settings. */
 export function usePushPermission(): PushPermission | undefined {
   const { push } = useServices();
-  const { data, refetch } = useQuery({
+  const { data } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: push.getPermission,
     networkMode: 'always',
   });
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
   return data;
 }
 
